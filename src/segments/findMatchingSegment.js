@@ -1,0 +1,45 @@
+import { getDistanceM, METERS_PER_LATITUDE_DEGREE, wrapDegrees } from '../geo/geodesy';
+import { alignCourses, decodeCourse, getCentre } from './course';
+
+const MAX_START_DISTANCE_M = 25;
+const MAX_START_HEADING_DIFFERENCE_DEG = 30;
+const MIN_COVERAGE = 0.5;
+
+/**
+ * Finds the segment that a corner belongs to. Both must bend the same way, and either start within
+ * 25 m and 30° of each other or cover the same stretch of road. Among several matches, one by start
+ * outranks one by stretch, and then the nearest start wins.
+ * @param {import('./course').Course} course
+ * @param {object[]} segments Anything that carries the fields of `encodeCourse`.
+ * @returns {object|null} An element of `segments`.
+ */
+export function findMatchingSegment(course, segments) {
+  const matches = findNearbySegments(course, segments)
+    .map(segment => describeMatch(course, segment))
+    .filter(match => match !== null)
+    .sort((a, b) => b.isSameStart - a.isSameStart || a.startDistanceM - b.startDistanceM);
+  return matches[0]?.segment ?? null;
+}
+
+/** Two courses that touch have centres at most half their lengths apart. */
+function findNearbySegments(course, segments) {
+  const centre = getCentre(course.positions);
+  return segments.filter(segment => {
+    const maxDistanceM = (course.lengthM + segment.lengthM) / 2 + MAX_START_DISTANCE_M;
+    return (
+      segment.direction === course.direction &&
+      Math.abs(segment.centreLat - centre.lat) * METERS_PER_LATITUDE_DEGREE <= maxDistanceM &&
+      getDistanceM(centre, { lat: segment.centreLat, lon: segment.centreLon }) <= maxDistanceM
+    );
+  });
+}
+
+function describeMatch(course, segment) {
+  const reference = decodeCourse(segment);
+  const startDistanceM = getDistanceM(course.positions[0], reference.positions[0]);
+  const isSameStart =
+    startDistanceM <= MAX_START_DISTANCE_M &&
+    Math.abs(wrapDegrees(course.heading - reference.heading)) <= MAX_START_HEADING_DIFFERENCE_DEG;
+  const isMatch = isSameStart || alignCourses(course, reference).coverage >= MIN_COVERAGE;
+  return isMatch ? { segment, isSameStart, startDistanceM } : null;
+}
