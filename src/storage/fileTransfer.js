@@ -1,0 +1,50 @@
+// What backup, restore and export share: working directories, the free-space check and errors.
+import { removeIfExists, resetDirectory } from './fileOperations';
+
+/** Stays free after a transfer, so that a ride can still be recorded. */
+const RESERVED_BYTES = 50e6;
+
+const getTransferDirectory = fileSystem => `${fileSystem.cacheDirectory}/transfer`;
+
+/** A failure whose cause can be explained to the rider. `reason` selects the message. */
+export class TransferError extends Error {
+  constructor(reason, message, details = {}) {
+    super(message);
+    this.name = 'TransferError';
+    this.reason = reason;
+    this.details = details;
+  }
+}
+
+export function assertNotCancelled(signal) {
+  if (signal?.aborted) {
+    throw new TransferError('cancelled', 'The transfer was cancelled');
+  }
+}
+
+export async function assertFreeSpace(fileSystem, requiredBytes) {
+  const missingBytes = requiredBytes + RESERVED_BYTES - (await fileSystem.getFreeBytes());
+  if (missingBytes > 0) {
+    throw new TransferError('no_space', `${missingBytes} more bytes must be free`, {
+      missingBytes,
+    });
+  }
+}
+
+/** Returns an empty working directory, discarding what an earlier transfer left behind. */
+export async function prepareTransferDirectory(fileSystem) {
+  const directory = getTransferDirectory(fileSystem);
+  await resetDirectory(fileSystem, directory);
+  return directory;
+}
+
+/** Removes every working file. They can hold complete tracks. */
+export function removeTransferFiles(fileSystem) {
+  return removeIfExists(fileSystem, getTransferDirectory(fileSystem));
+}
+
+/** Formats an epoch time as YYYY-MM-DD in the phone's time zone, for file names. */
+export function formatFileDate(epochMs) {
+  const offsetMs = new Date(epochMs).getTimezoneOffset() * 60000;
+  return new Date(epochMs - offsetMs).toISOString().slice(0, 10);
+}
