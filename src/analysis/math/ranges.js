@@ -1,0 +1,63 @@
+/** @typedef {{start: number, end: number}} Range Indexes; `end` is exclusive. */
+
+/** @returns {Range[]} The maximal runs of indexes below `length` that satisfy `isIncluded`. */
+export function findRanges(length, isIncluded) {
+  const ranges = [];
+  for (let index = 0; index < length; index++) {
+    if (isIncluded(index)) {
+      const start = index;
+      while (index < length && isIncluded(index)) {
+        index++;
+      }
+      ranges.push({ start, end: index });
+    }
+  }
+  return ranges;
+}
+
+/** Joins each pair of consecutive ranges for which `shouldMerge(previous, next)` holds. */
+export function mergeRanges(ranges, shouldMerge) {
+  const merged = [];
+  for (const range of ranges) {
+    const previous = merged[merged.length - 1];
+    if (previous && shouldMerge(previous, range)) {
+      previous.end = Math.max(previous.end, range.end);
+    } else {
+      merged.push({ ...range });
+    }
+  }
+  return merged;
+}
+
+/** Sets the bits of `mask` over `range`, widened by `margin` and clamped to the array. */
+export function setFlags(flags, range, mask, margin = 0) {
+  const end = Math.min(flags.length, range.end + margin);
+  for (let index = Math.max(0, range.start - margin); index < end; index++) {
+    flags[index] |= mask;
+  }
+}
+
+/** Counts the indexes of `range` that have any bit of `mask`. */
+export function countFlags(flags, range, mask) {
+  let count = 0;
+  for (let index = range.start; index < range.end; index++) {
+    if (flags[index] & mask) {
+      count++;
+    }
+  }
+  return count;
+}
+
+/** Index of the greatest `getValue(index)` in a non-empty `range`; the first of equals. */
+export function findMaxIndex(range, getValue) {
+  let maxIndex = range.start;
+  let maxValue = -Infinity;
+  for (let index = range.start; index < range.end; index++) {
+    const value = getValue(index);
+    if (value > maxValue) {
+      maxValue = value;
+      maxIndex = index;
+    }
+  }
+  return maxIndex;
+}
