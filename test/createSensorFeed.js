@@ -11,8 +11,8 @@ export const waitForPendingWork = () => new Promise(resolve => setImmediate(reso
  * Feeds a fake device the samples of an upright bike on a straight road to the north.
  * @param {object} device From `createFakeDevice`.
  */
-export function createSensorFeed({ clock, motionSensor, positionSensor }) {
-  let northM = 0;
+export function createSensorFeed({ clock, motionSensor, positionSensor }, startNorthM = 0) {
+  let northM = startNorthM;
   let sinceFixMs = 0;
 
   function emitFix(speedMps) {
@@ -27,6 +27,8 @@ export function createSensorFeed({ clock, motionSensor, positionSensor }) {
   }
 
   return {
+    getNorthM: () => northM,
+
     /** Advances the clock by `durationMs`. An `intervalMs` above 1000 thins the fixes too. */
     async ride(durationMs, { speedMps = 20, intervalMs = 20, hasFixes = true } = {}) {
       for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += intervalMs) {

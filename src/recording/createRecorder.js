@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { createFormatter, resolveUnits } from '../i18n/createFormatter';
 import { i18n } from '../i18n/i18n';
+import { createTaskQueue } from '../storage/createTaskQueue';
 import { readSettings } from '../storage/settingsStorage';
 import { createOdometer } from './createOdometer';
 import { planRecovery } from './endConditions';
@@ -32,20 +33,15 @@ function waitUntilActive(appState) {
 /** Records rides from the sensors into `services.rideStore`. It lives outside the React tree. */
 export function createRecorder(services) {
   const listeners = new Set();
+  // Recovery, start and stop run one at a time, so a double tap or a late error cannot interleave.
+  const enqueue = createTaskQueue();
   let state = { status: 'idle', rideId: null, finishedRideId: null };
   let capture = null;
   let endChanges = null;
-  let pendingOperation = Promise.resolve();
 
   function setState(changes) {
     state = { ...state, ...changes };
     listeners.forEach(listener => listener(state));
-  }
-
-  // Recovery, start and stop run one at a time, so a double tap or a late error cannot interleave.
-  function enqueue(operation) {
-    pendingOperation = pendingOperation.then(operation, operation);
-    return pendingOperation;
   }
 
   function startBackgroundTask() {
@@ -69,7 +65,7 @@ export function createRecorder(services) {
 
   async function captureRide(ride, { rideClock, odometer, gap }) {
     const settings = await readSettings(services.keyValueStore);
-    const writer = await services.rideStore.openSampleWriter(ride.id);
+    const writer = services.rideStore.openSampleWriter(ride.id);
     if (gap) {
       writer.addGap(gap);
     }
