@@ -1,3 +1,5 @@
+import { createTaskQueue } from './createTaskQueue';
+
 const SETTINGS_KEY = 'settings/v1';
 
 /**
@@ -22,7 +24,7 @@ export const DEFAULT_SETTINGS = {
 
 export const TRIM_RANGE_M = { min: 100, max: 2000 };
 
-let pendingUpdate = Promise.resolve();
+const enqueueUpdate = createTaskQueue();
 
 /** @returns {Promise<Settings>} */
 export async function readSettings(keyValueStore) {
@@ -35,11 +37,9 @@ export async function readSettings(keyValueStore) {
  * @returns {Promise<Settings>}
  */
 export function updateSettings(keyValueStore, changes) {
-  const writeChanges = async () => {
+  return enqueueUpdate(async () => {
     const settings = { ...(await readSettings(keyValueStore)), ...changes };
     await keyValueStore.setItem(SETTINGS_KEY, JSON.stringify(settings));
     return settings;
-  };
-  pendingUpdate = pendingUpdate.then(writeChanges, writeChanges);
-  return pendingUpdate;
+  });
 }

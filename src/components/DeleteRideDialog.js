@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { deleteRide } from '../data/rides';
+import { ConfirmDialog } from './ConfirmDialog';
+
+export function DeleteRideDialog({ ride, onDeleted, onCancel }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+
+  async function handleConfirm() {
+    await dispatch(deleteRide(ride.id));
+    onDeleted();
+  }
+
+  return (
+    <ConfirmDialog
+      isDestructive
+      title={t('rides.deleteTitle')}
+      message={t('rides.deleteMessage', { name: ride.name })}
+      confirmLabel={t('rides.deleteConfirm')}
+      onConfirm={handleConfirm}
+      onCancel={onCancel}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+/** @param {{ride: object, overview: object}} props */
+export function CropOffer() {
+  return null;
+}

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from './ThemeProvider';
+
+/** Returns a hook that gives the styles for the current theme, built once for each theme. */
+export function createStyleHook(buildStyles) {
+  const stylesByTheme = new Map();
+  return function useStyles() {
+    const theme = useTheme();
+    if (!stylesByTheme.has(theme)) {
+      stylesByTheme.set(theme, StyleSheet.create(buildStyles(theme)));
+    }
+    return stylesByTheme.get(theme);
+  };
+}
