@@ -5,6 +5,7 @@
   <title>Tornante preview</title>
   <link rel="icon" href="data:," />
   <link rel="stylesheet" href="/dev/preview.css" />
+  <link rel="stylesheet" href="/dev/controls/controls.css" />
   <body>
     <div id="root">
       <p class="loading">Building the preview. The first load takes about a minute.</p>

@@ -1,9 +1,16 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useSettings } from '../data/settings';
 import { darkColors } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import { backupRoutes } from './routes/backupRoutes';
-import { recordingRoutes } from './routes/recordingRoutes';
+import { onboardingRoute, recordingRoutes } from './routes/recordingRoutes';
 import { replayRoutes } from './routes/replayRoutes';
 import { reviewRoutes } from './routes/reviewRoutes';
 import { rideRoutes } from './routes/rideRoutes';
@@ -12,6 +19,7 @@ import { sharingRoutes } from './routes/sharingRoutes';
 import { socialRoutes } from './routes/socialRoutes';
 import { ScreenLayout } from './ScreenLayout';
 import { TabNavigator } from './TabNavigator';
+import { useRecorderNavigation } from './useRecorderNavigation';
 
 const Stack = createNativeStackNavigator();
 
@@ -42,15 +50,28 @@ function renderRoute({ name, component, isDark = false, options }) {
 
 export function RootNavigator({ initialState }) {
   const { isDark } = useTheme();
+  const { onboardingCompleted } = useSettings();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useRecorderNavigation(isReady && onboardingCompleted ? navigationRef : null);
+
   return (
     <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
       theme={isDark ? DarkTheme : DefaultTheme}
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {ROUTES.map(renderRoute)}
+        {onboardingCompleted ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {ROUTES.map(renderRoute)}
+          </>
+        ) : (
+          renderRoute(onboardingRoute)
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

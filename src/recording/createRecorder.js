@@ -16,7 +16,7 @@ import { startCapture } from './startCapture';
  * @property {'idle'|'recording'|'stopping'|'save_failed'} status After 'save_failed' the samples
  *   are stored but the ride is not yet marked as ended; `stop` tries again.
  * @property {string|null} rideId The ride being recorded.
- * @property {string|null} finishedRideId The last ride that was left in the state 'processing'.
+ * @property {string|null} finishedRideId The ride that has just ended, until the app has shown it.
  */
 
 function waitUntilActive(appState) {
@@ -80,7 +80,7 @@ export function createRecorder(services) {
           console.warn(`Could not end ride ${ride.id} (${endReason})`, error),
         ),
     });
-    setState({ status: 'recording', rideId: ride.id });
+    setState({ status: 'recording', rideId: ride.id, finishedRideId: null });
   }
 
   async function startRide({ firmMount }) {
@@ -199,6 +199,8 @@ export function createRecorder(services) {
 
     /** Ends the ride and leaves it in the state 'processing'. */
     stop: () => enqueue(() => stopRide(null)),
+
+    clearFinishedRide: () => setState({ finishedRideId: null }),
 
     /** @returns {RecorderState} The same object until the state changes. */
     getState: () => state,

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { RoadIllustration } from '../../components/RoadIllustration';
+
+export function StepContent({ step, hasIllustration = true }) {
+  const { t } = useTranslation();
+  const getText = name => t(`recording.onboarding.${step.key}.${name}`);
+
+  return (
+    <>
+      <View style={styles.hero}>
+        {hasIllustration && <RoadIllustration icon={step.icon} />}
+        <View style={styles.text}>
+          <AppText role="heading" variant="title" style={styles.centered}>
+            {getText('title')}
+          </AppText>
+          <AppText tone="secondaryText" style={styles.centered}>
+            {getText('message')}
+          </AppText>
+        </View>
+      </View>
+      <ListGroup>
+        {Object.entries(step.points).map(([name, icon]) => (
+          <ListRow
+            key={name}
+            icon={icon}
+            title={getText(name)}
+            subtitle={getText(`${name}Detail`)}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 8,
+    gap: 24,
+  },
+  text: { gap: 6, maxWidth: 340 },
+  centered: { textAlign: 'center' },
+});
