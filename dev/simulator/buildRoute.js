@@ -9,10 +9,14 @@ const SCRIPTED_TRANSITION_S = 1.2;
 const DEFAULT_SPEED_MPS = 20;
 const KINEMATIC_LEAN_RANGE_DEG = [25, 34];
 const MAX_KINEMATIC_LEAN_DEG = 50;
+const MAX_BEND_SPEED_SHARE = 0.92;
+const ROLL_OFF_G = 0.05;
+const MIN_BRAKING_S = 1.5;
 const MAX_MEAN_SPEED_MPS = 28;
-const RUN_OUT = { type: 'straight', lengthM: 30 };
-const RUN_OUT_DURATION_S = 6;
+const RUN_OUT = { type: 'straight', lengthM: 70 };
+const RUN_OUT_DURATION_S = 9;
 const FINAL_STOP = { type: 'stop', lengthM: 0, durationS: 3 };
+const STOP_BRAKING_G = 0.45;
 const MIN_STOP_STRAIGHT_M = 90;
 
 /** Derives the length, radius and transition of a scripted section from what it states. */
@@ -83,20 +87,31 @@ function addRidingStyle(sections, speedLimitMps, { seed, pace }) {
   const random = createRandom(seed, 'rider');
   // Varies over tens of sections, so that the rider does not brake for the variation itself.
   const getCruiseVariation = createOscillation(random, 0.01, 0.04);
-  return sections.map((section, index) => {
-    const cruiseSpeedMps = speedLimitMps * pace * (0.95 + 0.02 * getCruiseVariation(index));
+  const getCruiseSpeed = index => speedLimitMps * pace * (0.95 + 0.02 * getCruiseVariation(index));
+  const plans = sections.map((section, index) => {
     const leanDeg = Math.min(
       MAX_KINEMATIC_LEAN_DEG,
       pace * random.drawUniform(...KINEMATIC_LEAN_RANGE_DEG),
     );
     const lateralMps2 = GRAVITY_MPS2 * Math.tan(leanDeg * RADIANS_PER_DEGREE);
+    const bendSpeedMps = Math.min(
+      MAX_BEND_SPEED_SHARE * getCruiseSpeed(index),
+      Math.sqrt(lateralMps2 * section.radiusM),
+    );
     return {
       ...section,
-      speedMps: Math.min(cruiseSpeedMps, Math.sqrt(lateralMps2 * (section.radiusM ?? Infinity))),
+      speedMps: section.type === 'bend' ? bendSpeedMps : getCruiseSpeed(index),
       brakingG: pace * random.drawUniform(0.28, 0.5),
-      accelerationG: pace * random.drawUniform(0.16, 0.3),
+      accelerationG: pace * random.drawUniform(0.12, 0.28),
       isTrailBraked: random.drawBoolean(0.45),
     };
+  });
+  // For a small change of speed the rider rolls off the throttle instead of braking hard.
+  return plans.map((plan, index) => {
+    const bend = plan.type === 'bend' ? plan : plans[index + 1];
+    const speedDropMps = getCruiseSpeed(index) - (bend?.speedMps ?? 0);
+    const gentleBrakingG = Math.max(ROLL_OFF_G, speedDropMps / MIN_BRAKING_S / GRAVITY_MPS2);
+    return { ...plan, brakingG: Math.min(plan.brakingG, gentleBrakingG) };
   });
 }
 
@@ -111,7 +126,11 @@ function insertStops(sections, stops) {
       return [section];
     }
     const half = { ...section, lengthM: section.lengthM / 2 };
-    return [half, { ...pendingStops.shift(), type: 'stop', lengthM: 0 }, half];
+    return [
+      { ...half, brakingG: STOP_BRAKING_G },
+      { ...pendingStops.shift(), type: 'stop', lengthM: 0 },
+      half,
+    ];
   });
 }
 
@@ -139,7 +158,7 @@ function buildGeneratedRoute(scenario) {
   const findLengthM = () => {
     const { arrivalS } = planPass({ sections, headingDeg }).plan;
     const endS = durationS - RUN_OUT_DURATION_S - FINAL_STOP.durationS;
-    return arrivalS.findIndex(timeS => timeS >= endS);
+    return arrivalS.filter(timeS => timeS < endS).length;
   };
   const geometry = {
     sections: cutSections(sections, scenario.lengthM ?? findLengthM()),
