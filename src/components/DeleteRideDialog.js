@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { deleteRide } from '../data/rides';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DeleteWithSharesDialog } from './DeleteWithSharesDialog';
 
 export function DeleteRideDialog({ ride, onDeleted, onCancel }) {
   const { t } = useTranslation();
@@ -13,8 +13,8 @@ export function DeleteRideDialog({ ride, onDeleted, onCancel }) {
   }
 
   return (
-    <ConfirmDialog
-      isDestructive
+    <DeleteWithSharesDialog
+      shareIds={ride.shareIds}
       title={t('rides.deleteTitle')}
       message={t('rides.deleteMessage', { name: ride.name })}
       confirmLabel={t('rides.deleteConfirm')}

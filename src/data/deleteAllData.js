@@ -1,3 +1,4 @@
+import { signOut } from './account';
 import { localApi } from './localApi';
 import { loadRides } from './rides';
 import { loadSettings } from './settings';
@@ -7,7 +8,7 @@ export const deleteAllData = () => async (dispatch, _, services) => {
   await services.rideStore.deleteAllRides();
   await services.segmentStore.clear();
   await services.tileSource.clearCache();
-  await services.tokenStore.clear();
+  await dispatch(signOut());
   await services.keyValueStore.clear();
   dispatch(localApi.util.resetApiState());
   await dispatch(loadRides());
