@@ -32,19 +32,21 @@ async function mergeSettings(keyValueStore, { settings: backup, createdAt }, cov
 // Privacy is merged first, so that no restored ride can be shared without its zones. Every step can
 // be repeated, so restoring again completes a restore that was interrupted.
 async function mergeBackup(services, { manifest, stagedRides }, { existingIds, onProgress }) {
-  const { keyValueStore, rideStore } = services;
+  const { keyValueStore, rideStore, segmentStore } = services;
   const skippedRideCount = manifest.rides.length - stagedRides.length;
   const { addedZoneCount } = await mergePrivacy(keyValueStore, manifest.privacy);
   await mergeSettings(keyValueStore, manifest, skippedRideCount === existingIds.size);
-
-  const previousNameCount = (await readSegmentNames(keyValueStore)).length;
-  await mergeSegmentNames(keyValueStore, manifest.segmentNames);
-  const addedNameCount = (await readSegmentNames(keyValueStore)).length - previousNameCount;
 
   for (const [index, { ride, directory }] of stagedRides.entries()) {
     await rideStore.importRide(ride, directory);
     onProgress?.(STAGING_SHARE + ((1 - STAGING_SHARE) * (index + 1)) / stagedRides.length);
   }
+
+  // After the rides, because the segment store discards a name whose ride is absent.
+  const previousNameCount = (await readSegmentNames(keyValueStore)).length;
+  await mergeSegmentNames(keyValueStore, manifest.segmentNames);
+  const addedNameCount = (await readSegmentNames(keyValueStore)).length - previousNameCount;
+  await segmentStore.synchronize();
   return { addedRideCount: stagedRides.length, skippedRideCount, addedZoneCount, addedNameCount };
 }
 

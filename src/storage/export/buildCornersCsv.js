@@ -1,0 +1,48 @@
+import Papa from 'papaparse';
+
+// Without it, Excel reads the file in a legacy encoding and garbles the ride's name.
+const BYTE_ORDER_MARK = '\uFEFF';
+// A spreadsheet evaluates text that starts like this.
+const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
+
+const SPEED_UNITS = {
+  metric: { suffix: 'kmh', sizeMps: 1 / 3.6 },
+  imperial: { suffix: 'mph', sizeMps: 0.44704 },
+};
+
+const round = (value, decimals) => Number(value.toFixed(decimals));
+
+// Corners are renumbered and their times are absolute: an id or a time since the start would tell
+// how far away a trimmed start is.
+function buildRow({ ride, series, units }, corner, index) {
+  const { suffix, sizeMps } = SPEED_UNITS[units];
+  const nearestIndex = Math.round((corner.apexT - series.startT) / series.intervalMs);
+  const apexIndex = Math.max(0, Math.min(series.length - 1, nearestIndex));
+  const getOffsetS = t => (t === null ? null : round((t - corner.startT) / 1000, 2));
+  return {
+    ride: ride.name,
+    corner: index + 1,
+    direction: corner.direction,
+    start_time: new Date(ride.startedAt + corner.startT).toISOString(),
+    duration_s: getOffsetS(corner.endT),
+    turn_in_s: getOffsetS(corner.turnInT),
+    apex_s: getOffsetS(corner.apexT),
+    throttle_on_s: getOffsetS(corner.throttleOnT),
+    max_lean_deg: round(corner.maxLeanDeg, 1),
+    [`entry_speed_${suffix}`]: round(corner.entrySpeed / sizeMps, 1),
+    [`apex_speed_${suffix}`]: round(corner.apexSpeed / sizeMps, 1),
+    [`exit_speed_${suffix}`]: round(corner.exitSpeed / sizeMps, 1),
+    apex_lat: round(series.lat[apexIndex], 6),
+    apex_lon: round(series.lon[apexIndex], 6),
+    unreliable: corner.unreliable.join(' '),
+  };
+}
+
+/**
+ * Builds a table with one row a corner.
+ * @param {{ride: object, series: object, corners: object[], units: 'metric'|'imperial'}} source
+ */
+export function buildCornersCsv(source) {
+  const rows = source.corners.map((corner, index) => buildRow(source, corner, index));
+  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+}
