@@ -1,3 +1,4 @@
+import { ANALYSIS_VERSION } from '../src/analysis/analysisVersion';
 import { offsetPosition, RADIANS_PER_DEGREE } from '../src/geo/geodesy';
 
 export const ROAD_ORIGIN = { lat: 46.53, lon: 10.45 };
@@ -130,12 +131,22 @@ export async function storeCornerRide(
 
 /** The part of an analysis that the segment index and the Corners screens read. */
 export function buildCornerAnalysis({ corners, ...parts }) {
+  const { endT, startDistanceM, lengthM } = corners.at(-1);
   return {
-    analysisVersion: 1,
-    ride: { state: 'ready', endT: corners.at(-1).endT, cornerCount: corners.length },
+    analysisVersion: ANALYSIS_VERSION,
+    ride: {
+      state: 'ready',
+      endT,
+      durationS: endT / 1000,
+      distanceM: startDistanceM + lengthM,
+      maxLeanLeftDeg: 0,
+      maxLeanRightDeg: 0,
+      cornerCount: corners.length,
+    },
     corners: corners.map((corner, id) => ({ ...corner, id })),
     brakingZones: [],
     wheelies: [],
+    thumbnail: [],
     ...parts,
   };
 }

@@ -34,12 +34,18 @@ function findNearbySegments(course, segments) {
   });
 }
 
+/** Whether two courses start within 25 m and 30° of each other. */
+export function hasSameStart(course, reference) {
+  return (
+    getDistanceM(course.positions[0], reference.positions[0]) <= MAX_START_DISTANCE_M &&
+    Math.abs(wrapDegrees(course.heading - reference.heading)) <= MAX_START_HEADING_DIFFERENCE_DEG
+  );
+}
+
 function describeMatch(course, segment) {
   const reference = decodeCourse(segment);
   const startDistanceM = getDistanceM(course.positions[0], reference.positions[0]);
-  const isSameStart =
-    startDistanceM <= MAX_START_DISTANCE_M &&
-    Math.abs(wrapDegrees(course.heading - reference.heading)) <= MAX_START_HEADING_DIFFERENCE_DEG;
+  const isSameStart = hasSameStart(course, reference);
   const isMatch = isSameStart || alignCourses(course, reference).coverage >= MIN_COVERAGE;
   return isMatch ? { segment, isSameStart, startDistanceM } : null;
 }

@@ -60,7 +60,8 @@ export function summarizePasses(passes) {
   const { bestLeanPass, bestApexPass } = findBestPasses(passes);
   return {
     passCount: passes.length,
-    latestRideId: passes[passes.length - 1].rideId,
+    latestRideId: passes.at(-1).rideId,
+    latestApexT: passes.at(-1).apexT,
     bestLeanDeg: bestLeanPass?.maxLeanDeg ?? null,
     bestLeanRideId: bestLeanPass?.rideId ?? null,
     bestApexSpeed: bestApexPass?.apexSpeed ?? null,

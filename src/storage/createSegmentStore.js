@@ -14,6 +14,7 @@ import { findRideChanges, updateSegmentIndex } from './updateSegmentIndex';
  * @property {string} id Stable until the index is rebuilt.
  * @property {string|null} name The rider's own; null when the default name applies.
  * @property {string} referenceRideName
+ * @property {string} latestRideName
  * @property {number} latestRideStartedAt Epoch ms.
  */
 
@@ -140,6 +141,7 @@ export function createSegmentStore({ fileSystem, keyValueStore, rideStore }) {
       ...segment,
       name: names.get(segment.id) ?? null,
       referenceRideName: ridesById.get(segment.referenceRideId).name,
+      latestRideName: ridesById.get(segment.latestRideId).name,
       latestRideStartedAt: ridesById.get(segment.latestRideId).startedAt,
     }));
   }
@@ -209,7 +211,7 @@ export function createSegmentStore({ fileSystem, keyValueStore, rideStore }) {
         };
       }),
 
-    /** A blank `name` restores the default name. `renamedAt` is epoch ms. */
+    /** `renamedAt` is epoch ms. */
     async renameSegment(segmentId, name, renamedAt) {
       const { segment, matches } = await runSynchronized(async () => ({
         segment: await findSegmentById(segmentId),
@@ -223,8 +225,9 @@ export function createSegmentStore({ fileSystem, keyValueStore, rideStore }) {
         .map(match => match.segmentName);
       // A clock that was set back must not let an old name outrank the new one.
       const latestAt = Math.max(renamedAt, ...oldNames.map(oldName => oldName.renamedAt));
-      const newNames = name.trim() === '' ? [] : [{ ...segment, name, renamedAt: latestAt }];
-      await replaceSegmentNames(keyValueStore, oldNames, newNames);
+      await replaceSegmentNames(keyValueStore, oldNames, [
+        { ...segment, name, renamedAt: latestAt },
+      ]);
     },
 
     /** Removes the index and every name. */

@@ -5,7 +5,7 @@ import { decodeCourse } from '../segments/course';
 const KEY_PREFIX = 'segmentName/v1/';
 const MAX_ENCODED_PATH_LENGTH = 200;
 
-export const MAX_SEGMENT_NAME_LENGTH = 60;
+const MAX_SEGMENT_NAME_LENGTH = 80;
 
 const hasTwoPositions = encodedPath => decodeCourse({ encodedPath }).positions.length >= 2;
 const createRangeSchema = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));

@@ -1,0 +1,88 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
+import { useFormatter } from '../../data/settings';
+import { spacing } from '../../theme/dimensions';
+import { getRideName } from '../SegmentList/describeSegment';
+import { PassValues } from '../SegmentList/PassValues';
+import { formatPassDate } from './passDisplay';
+
+function listTags(pass, { bestLeanPass, bestApexPass }) {
+  return [
+    { key: 'bestLean', tone: 'accentText', isShown: pass === bestLeanPass },
+    { key: 'bestApex', tone: 'success', isShown: pass === bestApexPass },
+    { key: 'excluded', tone: 'secondaryText', isShown: pass.isExcluded },
+    { key: 'leanUnreliable', tone: 'warning', isShown: !pass.isLeanReliable },
+    { key: 'speedUnreliable', tone: 'warning', isShown: !pass.isSpeedReliable },
+  ].filter(tag => tag.isShown);
+}
+
+export function PassRow({ pass, bests, onOpen, onOpenOptions }) {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const rideName = getRideName(pass.rideName);
+  const date = formatPassDate(pass, formatter);
+  const tags = listTags(pass, bests).map(tag => ({
+    ...tag,
+    text: t(`segments.detail.tags.${tag.key}`),
+  }));
+  const label = t('segments.detail.passLabel', {
+    rideName,
+    date,
+    lean: formatter.formatAngle(pass.maxLeanDeg),
+    speed: formatter.formatSpeed(pass.apexSpeed).text,
+    tags: tags.map(tag => tag.text).join(', '),
+  });
+
+  return (
+    <Card style={styles.card}>
+      <Touchable accessibilityLabel={label} onPress={() => onOpen(pass)} style={styles.summary}>
+        <View style={styles.text}>
+          <AppText variant="strongBody" numberOfLines={1}>
+            {rideName}
+          </AppText>
+          <AppText variant="label" tone="secondaryText">
+            {date}
+          </AppText>
+          <View style={styles.tags}>
+            {tags.map(({ key, tone, text }) => (
+              <AppText key={key} variant="strongLabel" tone={tone}>
+                {text}
+              </AppText>
+            ))}
+          </View>
+        </View>
+        <PassValues
+          leanDeg={pass.maxLeanDeg}
+          apexSpeed={pass.apexSpeed}
+          isMuted={pass.isExcluded}
+        />
+      </Touchable>
+      <IconButton
+        icon={Ellipsis}
+        label={t('segments.detail.passOptions', { rideName, date })}
+        onPress={() => onOpenOptions(pass)}
+        style={styles.optionsButton}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0, marginBottom: spacing.cardGap },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 12,
+    paddingLeft: spacing.cardPadding,
+  },
+  text: { flex: 1, gap: 1 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  optionsButton: { backgroundColor: 'transparent' },
+});

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
+import { Screen } from '../../components/Screen';
+import { useSegment } from '../../data/segments';
+
+/** Calls `children` with the segment, or shows its loading, error or deleted state. */
+export function SegmentLoader({ segmentId, title, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data: segment, isError, refetch } = useSegment(segmentId);
+
+  if (isError) {
+    return (
+      <Screen title={title}>
+        <ErrorState message={t('segments.list.errorMessage')} onRetry={refetch} />
+      </Screen>
+    );
+  }
+  if (segment === undefined) {
+    return (
+      <Screen title={title}>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  if (segment === null) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon={MapPinOff}
+          title={t('segments.detail.goneTitle')}
+          message={t('segments.detail.goneMessage')}
+        >
+          <Button label={t('segments.detail.leave')} onPress={() => navigation.goBack()} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return children(segment);
+}

@@ -1,0 +1,135 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { ErrorState } from '../components/ErrorState';
+import { LoadingState } from '../components/LoadingState';
+import { RideMap } from '../components/RideMap';
+import { Screen } from '../components/Screen';
+import { getLocalOffset } from '../geo/geodesy';
+import { createProjection } from '../geo/viewport';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../theme/dimensions';
+import { getKindName } from './SegmentList/describeSegment';
+import { SegmentRow } from './SegmentList/SegmentRow';
+import {
+  buildSegmentTrack,
+  getSegmentColor,
+  getSegmentPosition,
+  MAX_DRAWN_SEGMENT_COUNT,
+} from './SegmentList/segmentTracks';
+import { useSegmentSearch } from './SegmentList/useSegmentSearch';
+
+const MAP_PADDING = { top: 48, right: 76, bottom: 72, left: 40 };
+
+/** The corners of the list's current search, `route.params`, on a map that pans and zooms. */
+export function SegmentMapScreen({ route }) {
+  const { t } = useTranslation();
+  const { segments, isError, refetch } = useSegmentSearch(route.params);
+  if (isError || !segments) {
+    return (
+      <Screen title={t('segments.map.title')}>
+        {isError ? <ErrorState onRetry={refetch} /> : <LoadingState />}
+      </Screen>
+    );
+  }
+  return <SegmentMap segments={segments} />;
+}
+
+function SegmentMap({ segments }) {
+  const { t } = useTranslation();
+  const [focus, setFocus] = useState(() => segments[0] && getSegmentPosition(segments[0]));
+  const [selectedId, setSelectedId] = useState(null);
+  const drawnSegments = useMemo(
+    () => sortByDistance(segments, focus).slice(0, MAX_DRAWN_SEGMENT_COUNT),
+    [segments, focus],
+  );
+  // Framed once: a new list would reset the view that the rider chose.
+  const [fitPositions] = useState(() => drawnSegments.map(getSegmentPosition));
+  const selectedSegment = segments.find(({ id }) => id === selectedId);
+  const tracks = useMemo(() => drawnSegments.map(buildSegmentTrack), [drawnSegments]);
+  const markers = useMemo(
+    () => buildMarkers(drawnSegments, selectedSegment),
+    [drawnSegments, selectedSegment],
+  );
+  const isLimited = drawnSegments.length < segments.length;
+  const cornerCount = t('segments.cornerCount', { count: segments.length });
+  const counts = { shownCount: drawnSegments.length, totalCount: segments.length };
+
+  function handlePress(position, viewport) {
+    const [nearest] = sortByDistance(segments, position);
+    setSelectedId(nearest && isUnderFinger(nearest, position, viewport) ? nearest.id : null);
+    if (isLimited) {
+      setFocus(position);
+    }
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      title={t('segments.map.title')}
+      subtitle={isLimited ? t('segments.map.limited', counts) : cornerCount}
+      footer={
+        <View style={styles.selection}>
+          {selectedSegment ? (
+            <SegmentRow segment={selectedSegment} />
+          ) : (
+            <AppText tone="secondaryText" style={styles.hint}>
+              {t(isLimited ? 'segments.map.limitedHint' : 'segments.map.hint')}
+            </AppText>
+          )}
+        </View>
+      }
+    >
+      <RideMap
+        isInteractive
+        hasLegend
+        tracks={tracks}
+        markers={markers}
+        fitPositions={fitPositions}
+        padding={MAP_PADDING}
+        accessibilityLabel={t('segments.list.mapLabel', { cornerCount })}
+        onPress={handlePress}
+        style={styles.map}
+      />
+    </Screen>
+  );
+}
+
+function sortByDistance(segments, position) {
+  return segments
+    .map(segment => {
+      const { eastM, northM } = getLocalOffset(position, getSegmentPosition(segment));
+      return { segment, distanceM: Math.hypot(eastM, northM) };
+    })
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .map(({ segment }) => segment);
+}
+
+function isUnderFinger(segment, position, viewport) {
+  const projectPosition = createProjection(viewport);
+  const marker = projectPosition(getSegmentPosition(segment));
+  const touch = projectPosition(position);
+  return Math.hypot(marker.x - touch.x, marker.y - touch.y) <= TOUCH_TARGET_SIZE;
+}
+
+/** The selected segment comes last, so that it is drawn on top. */
+function buildMarkers(segments, selectedSegment) {
+  const markers = segments
+    .filter(segment => segment !== selectedSegment)
+    .map(segment => ({
+      id: segment.id,
+      ...getSegmentPosition(segment),
+      color: getSegmentColor(segment),
+    }));
+  if (!selectedSegment) {
+    return markers;
+  }
+  const label = getKindName(selectedSegment);
+  return [...markers, { id: selectedSegment.id, ...getSegmentPosition(selectedSegment), label }];
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, marginHorizontal: spacing.cardGap, borderRadius: radii.hero },
+  selection: { minHeight: 82, justifyContent: 'center' },
+  hint: { textAlign: 'center' },
+});
