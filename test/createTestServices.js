@@ -1,18 +1,25 @@
 import { View } from 'react-native';
+import { createFakeArchive } from '../dev/fakes/createFakeArchive';
 import { createFakeTileSource } from '../dev/fakes/createFakeTileSource';
 import { createFakeTokenStore } from '../dev/fakes/createFakeTokenStore';
 import { createServices } from '../src/createServices';
 import { createFakeApiClient } from './createFakeApiClient';
 import { createFakeDevice } from './createFakeDevice';
+import { createFakeFileDialogs } from './createFakeFileDialogs';
 import { createFakeFileSystem } from './createFakeFileSystem';
 import { createFakeKeyValueStore } from './createFakeKeyValueStore';
 import { createFakeRideStore } from './createFakeRideStore';
 
 /** The app's services over in-memory fakes, in metric units. `overrides` replaces any of them. */
 export function createTestServices(overrides) {
+  const fileSystem = overrides?.fileSystem ?? createFakeFileSystem();
+  const { filePicker, fileShare } = createFakeFileDialogs(fileSystem);
   const device = {
     ...createFakeDevice(),
-    fileSystem: createFakeFileSystem(),
+    fileSystem,
+    filePicker,
+    fileShare,
+    archive: createFakeArchive(fileSystem),
     keyValueStore: createFakeKeyValueStore(),
     rideStore: createFakeRideStore(),
     tokenStore: createFakeTokenStore(createFakeKeyValueStore()),

@@ -1,0 +1,82 @@
+// A selection is `{startT, endT}` in ms since the ride's start, like a stored crop.
+import { MIN_RIDE_DISTANCE_M, MIN_RIDE_DURATION_S } from '../../analysis/thresholds';
+import { getSamplePosition } from '../../sharing/trimRide';
+
+const MIN_IDLE_END_MS = 5 * 60 * 1000;
+/** Kept after the last riding moment, so that the final braking and stop stay in the ride. */
+const STOP_MARGIN_MS = 10000;
+
+function getSeriesIndex(series, t) {
+  const index = Math.round((t - series.startT) / series.intervalMs);
+  return Math.max(0, Math.min(series.length - 1, index));
+}
+
+export function getPositionAt(series, t) {
+  return getSamplePosition(series, getSeriesIndex(series, t));
+}
+
+/**
+ * @param {object} analysedRide `Analysis.ride`.
+ * @returns {number|null} Where to end a ride that finishes with five minutes or more of no riding.
+ */
+export function findSuggestedEndT({ endT, ridingEndT }) {
+  const hasIdleEnd = Number.isFinite(ridingEndT) && endT - ridingEndT >= MIN_IDLE_END_MS;
+  return hasIdleEnd ? ridingEndT + STOP_MARGIN_MS : null;
+}
+
+/** Moves one edge ('startT' or 'endT') to `t`, within `bounds`. It pushes the other edge along. */
+export function moveEdge(selection, edge, t, bounds) {
+  const edgeT = Math.max(bounds.startT, Math.min(bounds.endT, t));
+  return edge === 'startT'
+    ? { startT: edgeT, endT: Math.max(edgeT, selection.endT) }
+    : { startT: Math.min(edgeT, selection.startT), endT: edgeT };
+}
+
+export function measureSelection(series, { startT, endT }) {
+  const durationS = (endT - startT) / 1000;
+  const [startM, endM] = [startT, endT].map(t => series.distanceM[getSeriesIndex(series, t)]);
+  const distanceM = endM - startM;
+  const isLongEnough = durationS >= MIN_RIDE_DURATION_S && distanceM >= MIN_RIDE_DISTANCE_M;
+  return { durationS, distanceM, isLongEnough };
+}
+
+/** The part of a track's section between two times, with exact points at the cuts. */
+function clipSection(section, series, fromT, toT) {
+  const startT = Math.max(fromT, section[0].t);
+  const endT = Math.min(toT, section[section.length - 1].t);
+  if (startT >= endT) {
+    return [];
+  }
+  const buildPoint = t => ({
+    t,
+    ...getPositionAt(series, t),
+    leanDeg: series.leanDeg[getSeriesIndex(series, t)],
+  });
+  return [
+    buildPoint(startT),
+    ...section.filter(({ t }) => t > startT && t < endT),
+    buildPoint(endT),
+  ];
+}
+
+/** Splits a display track into the `tracks` of a RideMap, muted outside the selection. */
+export function splitTrack(track, series, { startT, endT }) {
+  return track
+    .flatMap(section => [
+      { points: clipSection(section, series, -Infinity, startT), isMuted: true },
+      { points: clipSection(section, series, startT, endT) },
+      { points: clipSection(section, series, endT, Infinity), isMuted: true },
+    ])
+    .filter(({ points }) => points.length > 0);
+}
+
+/** The mean speed in each of `barCount` equal spans, as a fraction of the highest. */
+export function buildSpeedProfile({ distanceM, length }, barCount) {
+  const getDistanceAtBar = bar => distanceM[Math.round((bar / barCount) * (length - 1))];
+  const lengthsM = Array.from(
+    { length: barCount },
+    (_, bar) => getDistanceAtBar(bar + 1) - getDistanceAtBar(bar),
+  );
+  const maxLengthM = Math.max(1, ...lengthsM);
+  return lengthsM.map(lengthM => lengthM / maxLengthM);
+}
