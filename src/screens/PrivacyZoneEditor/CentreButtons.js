@@ -1,0 +1,90 @@
+import Flag from 'lucide-react-native/icons/flag';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { TrackThumbnail } from '../../components/TrackThumbnail';
+import { useServices } from '../../data/ServicesContext';
+import { useFormatter } from '../../data/settings';
+import { useCurrentPosition } from '../../data/useCurrentPosition';
+import { useRecentRoutes } from '../PrivacyZones/zoneMap';
+
+/** The ways to place a zone that need no map tiles: the phone's position, or a ride's start. */
+export function CentreButtons({ onSelect }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { permissions } = useServices();
+  const { routes } = useRecentRoutes();
+  const { status, requestPosition } = useCurrentPosition(onSelect);
+  const [isRideListOpen, setIsRideListOpen] = useState(false);
+
+  const formatRideDate = ({ startedAt }) => formatDate(startedAt, 'long');
+
+  function handleRoutePress({ startAt }) {
+    setIsRideListOpen(false);
+    onSelect(startAt);
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          isCompact
+          variant="secondary"
+          icon={LocateFixed}
+          label={t('sharing.editor.myPosition')}
+          isLoading={status === 'locating'}
+          onPress={requestPosition}
+        />
+        {routes.length > 0 && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Flag}
+            label={t('sharing.editor.rideStart')}
+            onPress={() => setIsRideListOpen(true)}
+          />
+        )}
+      </ButtonRow>
+      {(status === 'denied' || status === 'unavailable') && (
+        <Notice kind="error" message={t(`sharing.editor.positionError.${status}`)}>
+          {status === 'denied' && (
+            <Button
+              isCompact
+              variant="secondary"
+              label={t('sharing.editor.openSettings')}
+              onPress={() => permissions.openSettings()}
+            />
+          )}
+        </Notice>
+      )}
+      {isRideListOpen && (
+        <Sheet title={t('sharing.editor.rideStartTitle')} onClose={() => setIsRideListOpen(false)}>
+          <ListGroup>
+            {routes.map(route => (
+              <ListRow
+                key={route.id}
+                leading={
+                  <TrackThumbnail size={48} tracks={route.track.map(points => ({ points }))} />
+                }
+                title={route.name}
+                subtitle={formatRideDate(route)}
+                onPress={() => handleRoutePress(route)}
+              />
+            ))}
+          </ListGroup>
+          <Button
+            variant="secondary"
+            label={t('common.cancel')}
+            onPress={() => setIsRideListOpen(false)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
