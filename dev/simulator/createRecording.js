@@ -1,6 +1,7 @@
 const CHUNK_SAMPLE_COUNT = 8192;
 
-function createStream(timestampMs, x, y, z) {
+/** Presents four columns of one sensor as a stream of chunks, with no copy. */
+export function createStream(timestampMs, x, y, z) {
   return {
     chunkCount: Math.ceil(timestampMs.length / CHUNK_SAMPLE_COUNT),
     async readChunk(index) {

@@ -1,0 +1,147 @@
+import { BINS_PER_BLOCK, GRAVITY_MPS2, INTERVAL_S } from '../constants';
+import { computeMovingAverage } from '../math/filters';
+import { addScaled, dot, getNorm, projectOnAxes } from '../math/vector';
+import { MIN_RIDING_SPEED_MPS } from '../thresholds';
+
+const NOISE_RADIUS_BLOCKS = 8;
+// Noise densities that remain without any vibration, in (rad/s)²·s and (m/s²)²·s.
+const MIN_RATE_NOISE = 0.0015 ** 2;
+const MIN_FORCE_NOISE = 0.03 ** 2;
+const FAILED_FORCE_NOISE = 1.5 ** 2;
+const MISSING_RATE_NOISE = 0.15 ** 2;
+/** Error of a linearly interpolated rate, as variance of the angle per s⁴ of gap. */
+const BRIDGED_ANGLE_VARIANCE = 0.12 ** 2;
+const MAX_RIDING_RATE_RAD_PER_S = 2.5;
+/** Sines of the largest tilts of gravity that a bike shows when riding and when stopped. */
+const MAX_RIDING_TILT_SINE = 0.97;
+const MAX_STOPPED_TILT_SINE = 0.45;
+
+/**
+ * @typedef {object} BikeMotion One range of bins in the bike frame, indexed from its start.
+ * @property {number} startBin
+ * @property {number} length
+ * @property {{x: Float32Array, y: Float32Array}} force m/s².
+ * @property {{x: Float32Array, y: Float32Array, z: Float32Array}} rate rad/s, without the mean bias.
+ * @property {object[]} blocks Per block: `source` (the Block), bike-frame `force` and `rate`,
+ *   `isDisturbed` (handled or fallen), `isMeasured`, and the four noise densities.
+ */
+
+/**
+ * Rotates a block-aligned `range` of the input into the bike frame and measures its noise. Where
+ * readings are missing or are not the bike's, it substitutes those that GNSS implies, with a noise
+ * level that tells the filter not to trust them.
+ *
+ * @returns {BikeMotion}
+ */
+export function rotateToBikeFrame(input, range, { axes, rateBias }) {
+  const zero = { x: 0, y: 0, z: 0 };
+  const motion = {
+    startBin: range.start,
+    length: range.end - range.start,
+    force: {
+      x: projectBins(input.force, range, axes.forward, zero),
+      y: projectBins(input.force, range, axes.left, zero),
+    },
+    rate: {
+      x: projectBins(input.rate, range, axes.forward, rateBias),
+      y: projectBins(input.rate, range, axes.left, rateBias),
+      z: projectBins(input.rate, range, axes.up, rateBias),
+    },
+  };
+  const rollNoise = measureNoise(motion.rate.x);
+  const turnNoise = measureNoise(motion.rate.z);
+  const forwardNoise = measureNoise(motion.force.x);
+  const lateralNoise = measureNoise(motion.force.y);
+
+  const sources = input.blocks.slice(
+    range.start / BINS_PER_BLOCK,
+    Math.ceil(range.end / BINS_PER_BLOCK),
+  );
+  motion.blocks = sources.map((source, index) => {
+    const force = projectOnAxes(source.force, axes);
+    const rate = projectOnAxes(addScaled(source.rate, rateBias, -1), axes);
+    const isDisturbed = source.hasMotion && checkDisturbed(source, force, rate);
+    return {
+      source,
+      force,
+      rate,
+      isDisturbed,
+      isMeasured: source.hasMotion && !isDisturbed,
+      rollNoise: rollNoise[index] + MIN_RATE_NOISE,
+      turnNoise: turnNoise[index] + MIN_RATE_NOISE,
+      forwardNoise: forwardNoise[index] + MIN_FORCE_NOISE,
+      lateralNoise: lateralNoise[index] + MIN_FORCE_NOISE,
+    };
+  });
+  motion.blocks.forEach((_, index) => substituteReadings(motion, index));
+  addBridgingNoise(motion, input.emptyRanges);
+  return motion;
+}
+
+function projectBins({ x, y, z }, { start, end }, axis, bias) {
+  const projected = new Float32Array(end - start);
+  const { x: axisX, y: axisY, z: axisZ } = axis;
+  const offset = dot(bias, axis);
+  for (let bin = start; bin < end; bin++) {
+    projected[bin - start] = x[bin] * axisX + y[bin] * axisY + z[bin] * axisZ - offset;
+  }
+  return projected;
+}
+
+/**
+ * White-noise density per block, from third differences of the bins, which riding hardly excites.
+ * Engine vibration sweeps through all aliased frequencies, so this also predicts its slow part.
+ */
+function measureNoise(values) {
+  const densities = new Float32Array(Math.ceil(values.length / BINS_PER_BLOCK));
+  for (let bin = 0; bin + 3 < values.length; bin += BINS_PER_BLOCK / 2) {
+    const difference = values[bin + 3] - values[bin] + 3 * (values[bin + 1] - values[bin + 2]);
+    // A third difference has 20 times the variance of a bin, and a block holds two of them.
+    densities[Math.floor(bin / BINS_PER_BLOCK)] += (difference * difference * INTERVAL_S) / 40;
+  }
+  return computeMovingAverage(densities, NOISE_RADIUS_BLOCKS);
+}
+
+/** True when no upright or leaning bike gives these readings: the phone is handled, or fell. */
+function checkDisturbed(source, force, rate) {
+  const isStopped = source.hasGnss && source.speedMps < MIN_RIDING_SPEED_MPS;
+  const maxTiltMps2 = GRAVITY_MPS2 * (isStopped ? MAX_STOPPED_TILT_SINE : MAX_RIDING_TILT_SINE);
+  const forwardGravity = force.x - source.forwardMps2;
+  const leftGravity = source.hasGnss ? force.y - source.speedMps * rate.z : force.y;
+  return (
+    force.z < -0.2 * GRAVITY_MPS2 ||
+    getNorm(rate) > MAX_RIDING_RATE_RAD_PER_S ||
+    forwardGravity ** 2 + leftGravity ** 2 > maxTiltMps2 ** 2
+  );
+}
+
+function substituteReadings({ force, rate, blocks }, index) {
+  const block = blocks[index];
+  const { forwardMps2, turnRate, leanRad, leanRate, isForcePlausible } = block.source;
+  const start = index * BINS_PER_BLOCK;
+  const end = start + BINS_PER_BLOCK;
+  if (!block.isMeasured) {
+    rate.x.fill(leanRate, start, end);
+    rate.y.fill(turnRate * Math.sin(leanRad), start, end);
+    rate.z.fill(turnRate * Math.cos(leanRad), start, end);
+    block.rollNoise = MISSING_RATE_NOISE;
+    block.turnNoise = MISSING_RATE_NOISE / 4;
+  }
+  if (!block.isMeasured || !isForcePlausible) {
+    force.x.fill(forwardMps2, start, end);
+    force.y.fill(0, start, end);
+    block.forwardNoise = FAILED_FORCE_NOISE;
+    block.lateralNoise = FAILED_FORCE_NOISE / 4;
+  }
+}
+
+function addBridgingNoise({ startBin, blocks }, emptyRanges) {
+  for (const { start, end } of emptyRanges) {
+    const block = blocks[Math.floor(((start + end) / 2 - startBin) / BINS_PER_BLOCK)];
+    if (block?.isMeasured) {
+      const variance = BRIDGED_ANGLE_VARIANCE * ((end - start + 1) * INTERVAL_S) ** 4;
+      block.rollNoise += variance;
+      block.turnNoise += variance / 4;
+    }
+  }
+}

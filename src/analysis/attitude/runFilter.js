@@ -1,0 +1,120 @@
+import { BINS_PER_BLOCK } from '../constants';
+import { createKalmanSmoother } from '../math/createKalmanSmoother';
+import { applyMeasurements } from './applyMeasurements';
+import { linearizeStep, propagateState } from './propagateState';
+import {
+  HEADING,
+  MOTION_STATE_COUNT,
+  OUTPUT_STATE_COUNT,
+  PITCH,
+  ROLL,
+  SPEED,
+  STATE_PRIORS,
+} from './stateLayout';
+
+const MAX_STEP_BINS = 1.5 * BINS_PER_BLOCK;
+// Smoothing runs on overlapping windows, which bounds memory and the time between yields.
+const WINDOW_STEPS = 400;
+const LOOKAHEAD_STEPS = 60;
+const TRACK_CHANNELS = { roll: ROLL, pitch: PITCH, heading: HEADING, speed: SPEED };
+
+/**
+ * Estimates the constants of `stateLayout.js` with a forward pass over `motion`.
+ *
+ * @param {{fixes: object[], noise: object}} gnss From `prepareGnss`.
+ * @returns {number[]} The final state.
+ */
+export function estimateConstants(motion, gnss) {
+  const priorMeans = STATE_PRIORS.map(([mean]) => mean);
+  const filter = createFilter(motion, gnss, priorMeans, true);
+  while (filter.sample < motion.length) {
+    runStep(filter);
+  }
+  return filter.state;
+}
+
+/**
+ * Filters `motion` forwards and backwards, holding the constants of `calibratedState` fixed.
+ *
+ * @returns {Promise<object>} `roll`, `pitch`, `heading` (rad) and `speed` (m/s), per sample.
+ */
+export async function estimateTrack(motion, gnss, calibratedState, reportProgress) {
+  const initialState = calibratedState.map((value, index) =>
+    index < MOTION_STATE_COUNT ? 0 : value,
+  );
+  const filter = createFilter(motion, gnss, initialState, false);
+  const pendingSteps = [];
+  while (filter.sample < motion.length) {
+    pendingSteps.push(runStep(filter));
+    const isLast = filter.sample === motion.length;
+    if (isLast || pendingSteps.length === WINDOW_STEPS + LOOKAHEAD_STEPS) {
+      const steps = pendingSteps.splice(0, isLast ? pendingSteps.length : WINDOW_STEPS);
+      const corrections = filter.smoother.smooth(steps.length);
+      for (const [name, stateIndex] of Object.entries(TRACK_CHANNELS)) {
+        correctChannel(filter.track[name], stateIndex, steps, corrections);
+      }
+      await reportProgress(filter.sample / motion.length);
+    }
+  }
+  return filter.track;
+}
+
+function createFilter(motion, gnss, state, isCalibrating) {
+  const stateCount = isCalibrating ? STATE_PRIORS.length : MOTION_STATE_COUNT;
+  const variances = STATE_PRIORS.slice(0, stateCount).map(([, deviation]) => deviation ** 2);
+  const { leanRad, speedMps } = motion.blocks[0].source;
+  state[ROLL] = leanRad;
+  state[SPEED] = speedMps;
+  const sampleCount = motion.length + 1;
+  return {
+    motion,
+    state,
+    isCalibrating,
+    gnssNoise: gnss.noise,
+    fixes: gnss.fixes,
+    fixIndex: 0,
+    sample: 0,
+    smoother: createKalmanSmoother(state, variances, isCalibrating ? 0 : OUTPUT_STATE_COUNT),
+    track: {
+      roll: new Float32Array(sampleCount),
+      pitch: new Float32Array(sampleCount),
+      heading: new Float32Array(sampleCount),
+      speed: new Float32Array(sampleCount),
+    },
+  };
+}
+
+/** Advances to the next fix, or by one block when no fix is near. */
+function runStep(filter) {
+  const { motion, state, fixes, isCalibrating, sample: start } = filter;
+  while (fixes[filter.fixIndex]?.sample <= motion.startBin + start) {
+    filter.fixIndex++;
+  }
+  const fixSample = fixes[filter.fixIndex]?.sample - motion.startBin;
+  const hasFix = fixSample <= Math.min(start + MAX_STEP_BINS, motion.length);
+  const end = hasFix ? fixSample : Math.min(start + BINS_PER_BLOCK, motion.length);
+
+  const before = state.slice(0, OUTPUT_STATE_COUNT);
+  propagateState(state, motion, start, end, filter.track);
+  const { transition, noise } = linearizeStep(before, state, motion, start, end, isCalibrating);
+  filter.smoother.predict(transition, noise);
+  applyMeasurements(filter, end, hasFix ? fixes[filter.fixIndex] : null);
+  filter.sample = end;
+  return { start, end, before };
+}
+
+/** Adds the smoother's corrections to one channel, interpolating linearly along each step. */
+function correctChannel(values, stateIndex, steps, corrections) {
+  steps.forEach(({ start, end, before }, index) => {
+    const endCorrection = corrections[index][stateIndex];
+    if (start === 0) {
+      values[0] = before[stateIndex] + endCorrection;
+    }
+    // The step was integrated from `before`, and `values[start]` is already smoothed.
+    let correction = values[start] - before[stateIndex];
+    const increment = (endCorrection - correction) / (end - start);
+    for (let sample = start + 1; sample <= end; sample++) {
+      values[sample] += correction += increment;
+    }
+  });
+}

@@ -1,0 +1,100 @@
+import { INTERVAL_MS } from '../constants';
+import { interpolateAt } from '../math/filters';
+import { countFlags, findMaxIndex, findRanges, mergeRanges, setFlags } from '../math/ranges';
+import { SERIES_FLAGS } from '../seriesFlags';
+import {
+  BRAKING_DECELERATION_G,
+  MIN_BRAKING_DURATION_MS,
+  MIN_RIDING_SPEED_MPS,
+  MIN_TRAIL_BRAKING_OVERLAP_MS,
+} from '../thresholds';
+import { findCrossings, getTimeAt, listUnreliable, measureDistances } from './eventSpans';
+
+/** A zone stays whole through a dip of its deceleration that remains above this. */
+const MIN_DIP_DECELERATION_G = 0.15;
+const MAX_DIP_SAMPLES = 15;
+/** No road tire decelerates harder: beyond this it is a crash or a GNSS fault. */
+const MAX_DECELERATION_G = 1.8;
+/** A zone belongs to the corner that it overlaps, or that starts this soon after it. */
+const MAX_CORNER_DELAY_MS = 3000;
+
+/**
+ * Finds the braking zones, sets the `BRAKING` flag over them, and sets `brakingZoneId` on `corners`.
+ *
+ * @returns {object[]} The zones in time order.
+ */
+export function detectBrakingZones(series, corners) {
+  const { accelerationG, length } = series;
+  const getDeceleration = index => -accelerationG[index];
+  const ranges = mergeRanges(
+    findRanges(length, index => accelerationG[index] < -BRAKING_DECELERATION_G),
+    (previous, next) =>
+      next.start - previous.end <= MAX_DIP_SAMPLES &&
+      accelerationG
+        .subarray(previous.end, next.start)
+        .every(value => -value > MIN_DIP_DECELERATION_G),
+  );
+  const spans = ranges
+    .map(range => ({
+      ...range,
+      ...findCrossings(series, range, getDeceleration, BRAKING_DECELERATION_G),
+      peakDecelG: getDeceleration(findMaxIndex(range, getDeceleration)),
+    }))
+    .filter(span => isBrakingZone(series, span));
+  spans.forEach(span => setFlags(series.flags, span, SERIES_FLAGS.BRAKING));
+
+  const zones = spans.map((span, id) => describeZone(series, span, id));
+  linkToCorners(zones, corners);
+  return zones;
+}
+
+function isBrakingZone({ flags, speedMps }, span) {
+  const isUnobserved =
+    countFlags(flags, span, SERIES_FLAGS.GPS_GAP) > 0 &&
+    countFlags(flags, span, SERIES_FLAGS.SENSOR_GAP | SERIES_FLAGS.LEAN_UNRELIABLE) > 0;
+  return (
+    (span.endPosition - span.startPosition) * INTERVAL_MS >= MIN_BRAKING_DURATION_MS &&
+    speedMps[span.start] > MIN_RIDING_SPEED_MPS &&
+    span.peakDecelG < MAX_DECELERATION_G &&
+    !isUnobserved
+  );
+}
+
+function describeZone(series, span, id) {
+  return {
+    id,
+    startT: getTimeAt(series, span.startPosition),
+    endT: getTimeAt(series, span.endPosition),
+    peakDecelG: span.peakDecelG,
+    startSpeed: interpolateAt(series.speedMps, span.startPosition),
+    endSpeed: interpolateAt(series.speedMps, span.endPosition),
+    trailBraked: false,
+    overlapS: 0,
+    cornerId: null,
+    ...measureDistances(series, span),
+    unreliable: listUnreliable(series, span),
+  };
+}
+
+function linkToCorners(zones, corners) {
+  let firstIndex = 0;
+  for (const zone of zones) {
+    while (corners[firstIndex]?.apexT <= zone.startT) {
+      firstIndex++;
+    }
+    // Braking that begins after an apex is for the next corner, even while the bike still leans.
+    let index = firstIndex;
+    while (corners[index + 1]?.startT < zone.endT) {
+      index++;
+    }
+    const corner = corners[index];
+    if (corner && corner.startT - zone.endT <= MAX_CORNER_DELAY_MS) {
+      const overlapMs = Math.min(zone.endT, corner.endT) - Math.max(zone.startT, corner.startT);
+      zone.cornerId = corner.id;
+      zone.overlapS = Math.max(0, overlapMs) / 1000;
+      zone.trailBraked = overlapMs >= MIN_TRAIL_BRAKING_OVERLAP_MS;
+      // Of several zones before one corner, the last is the one that leads into it.
+      corner.brakingZoneId = zone.id;
+    }
+  }
+}

@@ -1,0 +1,169 @@
+import { DEGREES_PER_RADIAN, wrapDegrees } from '../../geo/geodesy';
+import { INTERVAL_MS, INTERVAL_S } from '../constants';
+import { interpolateAt, interpolateCrossing } from '../math/filters';
+import { countFlags, findMaxIndex, findRanges, mergeRanges } from '../math/ranges';
+import { NO_RIDING_LEAN_MASK, SERIES_FLAGS } from '../seriesFlags';
+import {
+  CORNER_LEAN_DEG,
+  MIN_CORNER_DURATION_MS,
+  THROTTLE_ON_ACCELERATION_G,
+  TURN_IN_RATE_DEG_PER_S,
+} from '../thresholds';
+import { findCrossings, getTimeAt, listUnreliable, measureDistances } from './eventSpans';
+
+/** A corner stays whole through a dip of its lean that remains above this. */
+const MIN_DIP_LEAN_DEG = 8;
+const MAX_DIP_SAMPLES = 30;
+const MAX_TURN_IN_LEAD_SAMPLES = 20;
+const PATH_POINT_COUNT = 9;
+/** A bike that leans by 10° for 1.5 s turns by more than this at any speed; wind does not turn it. */
+const MIN_HEADING_CHANGE_DEG = 1;
+
+/**
+ * @param {Float32Array} heading Per sample, rad, counter-clockwise from north and unwrapped.
+ * @returns {object[]} The corners in time order, without their `brakingZoneId`.
+ */
+export function detectCorners(series, heading) {
+  const spans = findSpans(series).filter(span => isCorner(series, heading, span));
+  return spans.map((span, id) => describeCorner(series, heading, span, spans[id - 1], id));
+}
+
+function findSpans(series) {
+  const { leanDeg, flags, length } = series;
+  const ranges = [];
+  for (let index = 0; index < length; index++) {
+    const lean = leanDeg[index];
+    if ((lean > CORNER_LEAN_DEG || lean < -CORNER_LEAN_DEG) && isRiding(flags, index)) {
+      const sign = Math.sign(lean);
+      const start = index;
+      while (sign * leanDeg[index + 1] > CORNER_LEAN_DEG && isRiding(flags, index + 1)) {
+        index++;
+      }
+      ranges.push({ start, end: index + 1, sign });
+    }
+  }
+  const isShallowDip = (previous, next) =>
+    previous.sign === next.sign &&
+    next.start - previous.end <= MAX_DIP_SAMPLES &&
+    leanDeg.subarray(previous.end, next.start).every(lean => next.sign * lean > MIN_DIP_LEAN_DEG);
+  return mergeRanges(ranges, isShallowDip).map(range => {
+    const getLean = index => range.sign * leanDeg[index];
+    return { ...range, ...findCrossings(series, range, getLean, CORNER_LEAN_DEG), getLean };
+  });
+}
+
+function isRiding(flags, index) {
+  return !(flags[index] & SERIES_FLAGS.NOT_RIDING);
+}
+
+function isCorner({ flags }, heading, span) {
+  const unreliableCount = countFlags(flags, span, NO_RIDING_LEAN_MASK);
+  const reliableMs = (span.endPosition - span.startPosition - unreliableCount) * INTERVAL_MS;
+  return (
+    reliableMs >= MIN_CORNER_DURATION_MS && getTurnDeg(heading, span) >= MIN_HEADING_CHANGE_DEG
+  );
+}
+
+/** The change of heading towards the side of the lean. */
+function getTurnDeg(heading, { start, end, sign }) {
+  let turnDeg = 0;
+  // Summing wrapped steps tolerates the new origin that the heading gets with each mount interval.
+  for (let index = start; index < end - 1; index += 10) {
+    const next = Math.min(index + 10, end - 1);
+    turnDeg += wrapDegrees((heading[index] - heading[next]) * DEGREES_PER_RADIAN);
+  }
+  return sign * turnDeg;
+}
+
+function describeCorner(series, heading, span, previousSpan, id) {
+  const { flags, speedMps } = series;
+  const { startPosition, endPosition, getLean } = span;
+  const apex = findMaxIndex(span, index =>
+    flags[index] & NO_RIDING_LEAN_MASK ? 0 : getLean(index),
+  );
+  const throttleOn = findThrottleOn(series, apex, span);
+  const distances = measureDistances(series, span);
+  const unreliable = listUnreliable(series, span);
+  const startHeadingDeg = -interpolateAt(heading, startPosition) * DEGREES_PER_RADIAN;
+  return {
+    id,
+    direction: span.sign > 0 ? 'right' : 'left',
+    startT: getTimeAt(series, startPosition),
+    turnInT: getTimeAt(series, findTurnIn(span, apex, previousSpan) ?? startPosition),
+    apexT: getTimeAt(series, apex),
+    throttleOnT: throttleOn === null ? null : getTimeAt(series, throttleOn),
+    endT: getTimeAt(series, endPosition),
+    maxLeanDeg: getLean(apex),
+    entrySpeed: interpolateAt(speedMps, startPosition),
+    apexSpeed: speedMps[apex],
+    exitSpeed: interpolateAt(speedMps, endPosition),
+    segmentId: null,
+    brakingZoneId: null,
+    ...distances,
+    startHeadingDeg: wrapDegrees(startHeadingDeg - 180) + 180,
+    headingChangeDeg: getTurnDeg(heading, span),
+    path: unreliable.includes('position') ? null : samplePath(series, span, distances),
+    unreliable,
+  };
+}
+
+/**
+ * Where the lean rate first exceeds the threshold in the roll that leads into the corner. In a
+ * change of direction that roll begins at the end of the previous corner.
+ */
+function findTurnIn({ start, getLean }, apex, previousSpan) {
+  const getRate = index =>
+    (2 * (getLean(index + 2) - getLean(index - 2)) + getLean(index + 1) - getLean(index - 1)) /
+    (10 * INTERVAL_S);
+  const earliest = Math.max(2, previousSpan?.end ?? 0);
+  const searchStart = Math.max(earliest, start - MAX_TURN_IN_LEAD_SAMPLES);
+  let first = start;
+  while (first > searchStart && getRate(first - 1) > 0) {
+    first--;
+  }
+  while (first > earliest && getRate(first - 1) > TURN_IN_RATE_DEG_PER_S) {
+    first--;
+  }
+  for (let index = first; index <= apex; index++) {
+    if (getRate(index) > TURN_IN_RATE_DEG_PER_S) {
+      return index === earliest
+        ? index
+        : interpolateCrossing(getRate, index - 1, TURN_IN_RATE_DEG_PER_S);
+    }
+  }
+  return null;
+}
+
+/** The first moment from the apex to the corner's end with forward acceleration, or null. */
+function findThrottleOn({ accelerationG }, apex, span) {
+  const getAcceleration = index => accelerationG[index];
+  const [first] = findRanges(
+    span.end - apex,
+    offset => getAcceleration(apex + offset) > THROTTLE_ON_ACCELERATION_G,
+  );
+  if (!first) {
+    return null;
+  }
+  return first.start === 0
+    ? apex
+    : interpolateCrossing(getAcceleration, apex + first.start - 1, THROTTLE_ON_ACCELERATION_G);
+}
+
+function samplePath({ lat, lon, distanceM }, span, { startDistanceM, lengthM }) {
+  const getDistance = index => distanceM[index];
+  const lastIndex = distanceM.length - 2;
+  let index = Math.min(Math.floor(span.startPosition), lastIndex);
+  const path = [];
+  for (let point = 0; point < PATH_POINT_COUNT; point++) {
+    const targetM = startDistanceM + (lengthM * point) / (PATH_POINT_COUNT - 1);
+    while (index < lastIndex && distanceM[index + 1] < targetM) {
+      index++;
+    }
+    const fraction = interpolateCrossing(getDistance, index, targetM) - index;
+    path.push([
+      lat[index] + (lat[index + 1] - lat[index]) * fraction,
+      wrapDegrees(lon[index] + wrapDegrees(lon[index + 1] - lon[index]) * fraction),
+    ]);
+  }
+  return path;
+}

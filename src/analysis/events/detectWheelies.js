@@ -1,0 +1,152 @@
+import { DEGREES_PER_RADIAN } from '../../geo/geodesy';
+import { BINS_PER_BLOCK, GRAVITY_MPS2, INTERVAL_MS, INTERVAL_S } from '../constants';
+import { countFlags, findMaxIndex } from '../math/ranges';
+import { dot, projectOnAxes } from '../math/vector';
+import { NO_RIDING_LEAN_MASK, SERIES_FLAGS } from '../seriesFlags';
+import { MIN_WHEELIE_DURATION_MS, WHEELIE_PITCH_DEG } from '../thresholds';
+import { findCrossings, getTimeAt, measureDistances } from './eventSpans';
+
+/** A lift raises the pitch by at least this much within `LIFT_SAMPLES`. */
+const MIN_LIFT_DEG = 3;
+const LIFT_SAMPLES = 12;
+/** An edge ends where the pitch changes more slowly than this. */
+const MIN_EDGE_RATE_DEG_PER_S = 2;
+/** The wheel is coming down once the pitch has lost this share of its gain. */
+const LANDING_SHARE = 0.6;
+const MAX_WHEELIE_SAMPLES = 600;
+const MAX_WHEELIE_LEAN_DEG = 25;
+/** An edge is the road's when the change of slope explains more than this share of it. */
+const MAX_ROAD_SHARE = 0.5;
+/** Without an accelerometer, an edge must be faster than any change of slope. */
+const MIN_UNVERIFIED_RATE_DEG_PER_S = 8;
+
+/**
+ * Finds wheelies, and writes the pitch against the road over each to `series.pitchDeg`.
+ *
+ * A wheelie is a rise and a fall of pitch without the vertical acceleration, `v·θ̇`, that the same
+ * change of road slope would cause. Suspension pitch is removed first.
+ */
+export function detectWheelies(series, attitude, input) {
+  const wheelies = [];
+  for (const interval of attitude.intervals) {
+    const context = { series, attitude, input, interval };
+    const getPitch = createPitchReader(context);
+    const lastStart = interval.end - LIFT_SAMPLES - 3;
+    for (let index = interval.start + 3; index < lastStart; index += 2) {
+      if (getPitch(index + LIFT_SAMPLES) - getPitch(index) > MIN_LIFT_DEG) {
+        const lift = findEdge(context, getPitch, { start: index, end: index + LIFT_SAMPLES }, 1);
+        const landing =
+          isWheelEdge(context, getPitch, lift) && findLanding(context, getPitch, lift);
+        const isWheelie = landing && isWheelEdge(context, getPitch, landing);
+        const wheelie = isWheelie && measureWheelie(series, getPitch, lift.start, landing.end);
+        if (wheelie) {
+          wheelies.push({ id: wheelies.length, ...wheelie });
+        }
+        index = Math.max(index, wheelie ? landing.end : lift.end - LIFT_SAMPLES / 2);
+      }
+    }
+  }
+  return wheelies;
+}
+
+/** Pitch in degrees at a sample, without the suspension's share. */
+function createPitchReader({ series: { accelerationG }, attitude: { pitch }, interval }) {
+  const squatRadPerG = Math.max(0, interval.squat) * GRAVITY_MPS2;
+  return index => (pitch[index] - squatRadPerG * accelerationG[index]) * DEGREES_PER_RADIAN;
+}
+
+/** The steepest edge in `range`, followed both ways to its feet. `sign` is 1 for a rise. */
+function findEdge({ interval }, getPitch, range, sign) {
+  const getRate = index => (sign * (getPitch(index + 2) - getPitch(index - 2))) / (4 * INTERVAL_S);
+  let start = findMaxIndex(range, getRate);
+  let end = start + 1;
+  while (start > interval.start + 2 && getRate(start) > MIN_EDGE_RATE_DEG_PER_S) {
+    start--;
+  }
+  while (end < interval.end - 3 && getRate(end) > MIN_EDGE_RATE_DEG_PER_S) {
+    end++;
+  }
+  return { start, end };
+}
+
+function findLanding(context, getPitch, lift) {
+  const baseDeg = getPitch(lift.start);
+  const lastIndex = Math.min(context.interval.end - 4, lift.start + MAX_WHEELIE_SAMPLES);
+  let peakDeg = getPitch(lift.end);
+  for (let index = lift.end; index < lastIndex; index++) {
+    peakDeg = Math.max(peakDeg, getPitch(index));
+    if (peakDeg - getPitch(index) > LANDING_SHARE * (peakDeg - baseDeg)) {
+      return findEdge(context, getPitch, { start: index - 1, end: index + 1 }, -1);
+    }
+  }
+  return null;
+}
+
+/** True when the bike pitched against the road over `edge`, not with it. */
+function isWheelEdge(context, getPitch, edge) {
+  const changeDeg = getPitch(edge.end) - getPitch(edge.start);
+  if (Math.abs(changeDeg) < MIN_LIFT_DEG) {
+    return false;
+  }
+  const blocks = context.input.blocks.slice(
+    Math.floor(edge.start / BINS_PER_BLOCK),
+    Math.ceil(edge.end / BINS_PER_BLOCK),
+  );
+  if (blocks.some(block => !block.isForcePlausible)) {
+    const durationS = (edge.end - edge.start) * INTERVAL_S;
+    return Math.abs(changeDeg) / durationS > MIN_UNVERIFIED_RATE_DEG_PER_S;
+  }
+  return measureSlopeChangeDeg(context, edge) / changeDeg < MAX_ROAD_SHARE;
+}
+
+/** ∫ (f·up − g) / v dt, with `up` the world vertical in the bike frame. */
+function measureSlopeChangeDeg({ series, attitude, input: { force }, interval }, { start, end }) {
+  let changeRad = 0;
+  for (let bin = start; bin < end; bin++) {
+    const roll = attitude.roll[bin];
+    const pitch = attitude.pitch[bin];
+    const up = {
+      x: Math.sin(pitch),
+      y: Math.sin(roll) * Math.cos(pitch),
+      z: Math.cos(roll) * Math.cos(pitch),
+    };
+    const reading = { x: force.x[bin], y: force.y[bin], z: force.z[bin] };
+    const verticalMps2 = dot(projectOnAxes(reading, interval.axes), up) - GRAVITY_MPS2;
+    changeRad += (verticalMps2 * INTERVAL_S) / Math.max(1, series.speedMps[bin]);
+  }
+  return changeRad * DEGREES_PER_RADIAN;
+}
+
+/** Applies the thresholds to the pitch above the line from lift-off to touchdown. */
+function measureWheelie(series, getPitch, liftOff, touchdown) {
+  const slope = (getPitch(touchdown) - getPitch(liftOff)) / (touchdown - liftOff);
+  const getLift = index => getPitch(index) - getPitch(liftOff) - slope * (index - liftOff);
+  const peak = findMaxIndex({ start: liftOff, end: touchdown }, getLift);
+  const range = { start: peak, end: peak + 1 };
+  while (getLift(range.start - 1) > WHEELIE_PITCH_DEG) {
+    range.start--;
+  }
+  while (getLift(range.end) > WHEELIE_PITCH_DEG) {
+    range.end++;
+  }
+  const span = findCrossings(series, range, getLift, WHEELIE_PITCH_DEG);
+  const isWheelie =
+    getLift(peak) > WHEELIE_PITCH_DEG &&
+    (span.endPosition - span.startPosition) * INTERVAL_MS >= MIN_WHEELIE_DURATION_MS &&
+    Math.abs(series.leanDeg[peak]) < MAX_WHEELIE_LEAN_DEG &&
+    countFlags(series.flags, range, NO_RIDING_LEAN_MASK & ~SERIES_FLAGS.NOT_RIDING) === 0 &&
+    !(series.flags[peak] & SERIES_FLAGS.NOT_RIDING);
+  if (!isWheelie) {
+    return null;
+  }
+  for (let index = liftOff; index <= touchdown; index++) {
+    series.pitchDeg[index] = Math.max(0, getLift(index));
+  }
+  return {
+    startT: getTimeAt(series, span.startPosition),
+    endT: getTimeAt(series, span.endPosition),
+    peakT: getTimeAt(series, peak),
+    peakPitchDeg: getLift(peak),
+    distanceM: measureDistances(series, span).lengthM,
+  };
+}

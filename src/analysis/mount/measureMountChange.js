@@ -1,0 +1,102 @@
+import { RADIANS_PER_DEGREE } from '../../geo/geodesy';
+import { GRAVITY_MPS2 } from '../constants';
+import { combineEstimates, getMean, getQuantile } from '../math/statistics';
+import { addScaled, dot, getAngleRad, getNorm, projectOnAxes } from '../math/vector';
+
+/** No change of road grade tilts the mean force by more than this. */
+const MAX_GRADE_CHANGE_RAD = 24 * RADIANS_PER_DEGREE;
+/** A component of the rotation counts when it exceeds this many standard deviations. */
+const MIN_Z_SCORE = 3;
+const STEP_WINDOW_BLOCKS = 7;
+const AXIS_MODEL_VARIANCE = (2.5 * RADIANS_PER_DEGREE) ** 2;
+const STEP_MODEL_VARIANCE = (1.5 * RADIANS_PER_DEGREE) ** 2;
+
+/**
+ * Rotation from the mount fit `before` to `after`, in the axes of `before`. The pitch includes any
+ * change of road grade.
+ *
+ * @returns {{rollRad: number, pitchRad: number, yawRad: number}} Insignificant components are 0.
+ */
+export function compareFits(before, after) {
+  const up = projectOnAxes(after.axes.up, before.axes);
+  const forward = projectOnAxes(after.axes.forward, before.axes);
+  const left = projectOnAxes(after.axes.left, before.axes);
+  return {
+    rollRad: keepSignificant({
+      value: Math.atan2(-up.y, Math.hypot(up.x, up.z)),
+      variance: before.upVariance + after.upVariance,
+    }),
+    pitchRad: Math.atan2(-up.x, up.z),
+    yawRad: keepSignificant({
+      value: Math.atan2(forward.y - left.x, forward.x + left.y),
+      variance: before.yawVariance + after.yawVariance,
+    }),
+  };
+}
+
+/**
+ * The angle by which the phone turned in its mount before `ridingBlocks[position]`, in rad.
+ *
+ * A tilt about the pitch axis looks like a change of grade, so it needs evidence that the grade
+ * cannot give: a rotated forward axis, or a step in pitch without the vertical acceleration that a
+ * change of slope causes.
+ */
+export function measureMountChange(before, after, ridingBlocks, position) {
+  const { rollRad, pitchRad, yawRad } = compareFits(before, after);
+  if (getAngleRad(before.axes.up, after.axes.up) > MAX_GRADE_CHANGE_RAD) {
+    return Math.hypot(rollRad, pitchRad, yawRad);
+  }
+  const axisCue = {
+    value: pitchRad + after.elevation.value - before.elevation.value,
+    variance: before.elevation.variance + after.elevation.variance + AXIS_MODEL_VARIANCE,
+  };
+  const stepCue = measurePitchStep(before, after, ridingBlocks, position);
+  // A wheelie also steps the pitch, but does not last.
+  const isLasting = stepCue.value * pitchRad > 0.25 * stepCue.value ** 2;
+  const isSmall = stepCue.value ** 2 < MIN_Z_SCORE ** 2 * stepCue.variance;
+  const cues = isLasting || isSmall ? [axisCue, stepCue] : [axisCue];
+  return Math.hypot(rollRad, keepSignificant(combineEstimates(cues)), yawRad);
+}
+
+/** The step in the phone's pitch against the road, whose slope changes at `a_vertical / v`. */
+function measurePitchStep(before, after, ridingBlocks, position) {
+  const start = Math.max(0, position - STEP_WINDOW_BLOCKS - 1);
+  const blocks = ridingBlocks.slice(start, position + STEP_WINDOW_BLOCKS + 1);
+  const isContiguous = blocks[blocks.length - 1].index - blocks[0].index === blocks.length - 1;
+  if (!isContiguous || blocks.some(block => !block.isForcePlausible)) {
+    return { value: 0, variance: Infinity };
+  }
+
+  const surroundings = ridingBlocks.slice(Math.max(0, position - 40), position + 40);
+  const verticalBiasMps2 = getMean(surroundings.map(getVerticalMps2));
+  let slopeRad = 0;
+  const pitches = blocks.map((block, index) => {
+    const { forward } = (start + index < position ? before : after).axes;
+    const steadyForce = addScaled(block.force, forward, -block.forwardMps2);
+    const slopeChangeRad = (getVerticalMps2(block) - verticalBiasMps2) / block.speedMps;
+    slopeRad += slopeChangeRad;
+    // The up axis of `before` carries the cornering load, which must not count as tilt.
+    const loadMps2 = GRAVITY_MPS2 * (1 / Math.cos(block.leanRad) - 1);
+    const { up } = (start + index < position ? before : after).axes;
+    const tiltRad = dot(addScaled(steadyForce, up, -loadMps2), before.axes.forward) / GRAVITY_MPS2;
+    return slopeRad - slopeChangeRad / 2 - tiltRad;
+  });
+  const sides = [pitches.slice(0, position - start - 1), pitches.slice(position - start + 1)];
+  const [levelBefore, levelAfter] = sides.map(side => getQuantile(side, 0.5));
+  const squaredSteps = sides.flatMap(side =>
+    side.slice(1).map((pitch, index) => (pitch - side[index]) ** 2),
+  );
+  return {
+    value: levelAfter - levelBefore,
+    variance: getMean(squaredSteps, Infinity) + STEP_MODEL_VARIANCE,
+  };
+}
+
+function getVerticalMps2({ force, forwardMps2, speedMps, turnRate }) {
+  const squaredVertical = getNorm(force) ** 2 - forwardMps2 ** 2 - (speedMps * turnRate) ** 2;
+  return Math.sqrt(Math.max(0, squaredVertical)) - GRAVITY_MPS2;
+}
+
+function keepSignificant({ value, variance }) {
+  return value * value > MIN_Z_SCORE ** 2 * variance ? value : 0;
+}

@@ -1,0 +1,105 @@
+import { DEGREES_PER_RADIAN } from '../../geo/geodesy';
+import { BINS_PER_BLOCK, GRAVITY_MPS2, INTERVAL_MS, INTERVAL_S } from '../constants';
+import { computeMovingAverage, smoothPreservingPeaks } from '../math/filters';
+import { setFlags } from '../math/ranges';
+import { clamp, getQuantile } from '../math/statistics';
+import { SERIES_FLAGS } from '../seriesFlags';
+import { MAX_RIDING_LEAN_DEG, MIN_GPS_GAP_MS, MIN_RIDING_SPEED_MPS } from '../thresholds';
+import { buildPath } from './buildPath';
+
+const { GPS_GAP, SENSOR_GAP, LEAN_UNRELIABLE, NOT_RIDING } = SERIES_FLAGS;
+
+/** Samples around a fall or a handled phone that are unreliable too. */
+const DISTURBANCE_MARGIN = 20;
+/** Farther than this from a fix, the dead-reckoned speed no longer supports a lean. */
+const MAX_DEAD_RECKONING_SAMPLES = 600;
+/** Forward-force noise, in (m/s²)²·s, above which acceleration needs the longer filter. */
+const HIGH_FORWARD_NOISE = 0.2 ** 2;
+
+/** @returns {object[]} The sample ranges of more than 5 s without a valid fix. */
+export function findGpsGaps({ startT, endT, length, fixes }) {
+  const times = [startT, ...fixes.map(fix => fix.timestampMs), endT];
+  const getSample = time => clamp(Math.round((time - startT) / INTERVAL_MS), 0, length);
+  const ranges = [];
+  for (let index = 1; index < times.length; index++) {
+    if (times[index] - times[index - 1] > MIN_GPS_GAP_MS) {
+      ranges.push({
+        start: index === 1 ? 0 : getSample(times[index - 1]) + 1,
+        end: index === times.length - 1 ? length : getSample(times[index]),
+      });
+    }
+  }
+  return ranges;
+}
+
+/**
+ * Builds the 10 Hz series that the event detectors and the screens read.
+ *
+ * @param {{gpsGaps: object[], sensorGaps: object[], mountChanges: object[]}} spans Sample ranges.
+ */
+export function buildSeries(input, attitude, spans) {
+  const { startT, length } = input;
+  const leanDeg = smoothPreservingPeaks(attitude.roll);
+  const speedMps = computeMovingAverage(attitude.speed, 1);
+  const flags = new Uint8Array(length);
+  for (let index = 0; index < length; index++) {
+    const lean = leanDeg[index] * DEGREES_PER_RADIAN;
+    leanDeg[index] = lean;
+    if (lean > MAX_RIDING_LEAN_DEG || lean < -MAX_RIDING_LEAN_DEG) {
+      leanDeg[index] = Math.sign(lean) * MAX_RIDING_LEAN_DEG;
+      setFlags(flags, { start: index, end: index + 1 }, LEAN_UNRELIABLE, DISTURBANCE_MARGIN);
+    }
+    if (speedMps[index] < MIN_RIDING_SPEED_MPS) {
+      flags[index] |= NOT_RIDING;
+    }
+  }
+  flagSpans(flags, spans, attitude.disturbedRanges);
+
+  return {
+    startT,
+    intervalMs: INTERVAL_MS,
+    length,
+    ...buildPath(input, attitude, flags),
+    leanDeg,
+    speedMps,
+    accelerationG: differentiateSpeed(speedMps, attitude.blocks),
+    pitchDeg: new Float32Array(length),
+    flags,
+  };
+}
+
+function flagSpans(flags, { gpsGaps, sensorGaps, mountChanges }, disturbedRanges) {
+  for (const range of gpsGaps) {
+    setFlags(flags, range, GPS_GAP);
+    // A gap at an end of the ride has no fix on one side to correct the speed.
+    const isOpen = range.start === 0 || range.end === flags.length;
+    const reach = isOpen ? MAX_DEAD_RECKONING_SAMPLES / 6 : MAX_DEAD_RECKONING_SAMPLES;
+    const start = range.start === 0 ? 0 : range.start + reach;
+    const end = range.end === flags.length ? range.end : range.end - reach;
+    setFlags(flags, { start, end }, LEAN_UNRELIABLE);
+  }
+  for (const range of sensorGaps) {
+    // The filter replaces whole blocks.
+    const start = Math.floor(range.start / BINS_PER_BLOCK) * BINS_PER_BLOCK;
+    const end = Math.ceil(range.end / BINS_PER_BLOCK) * BINS_PER_BLOCK;
+    setFlags(flags, range, SENSOR_GAP);
+    setFlags(flags, { start, end }, LEAN_UNRELIABLE);
+  }
+  mountChanges.forEach(range => setFlags(flags, range, LEAN_UNRELIABLE));
+  disturbedRanges.forEach(range => setFlags(flags, range, LEAN_UNRELIABLE, DISTURBANCE_MARGIN));
+}
+
+/** The fused speed follows the accelerometer between fixes, and has no gravity or grade in it. */
+function differentiateSpeed(speedMps, blocks) {
+  const noise = getQuantile(
+    blocks.map(block => block.forwardNoise),
+    0.5,
+  );
+  const radius = noise > HIGH_FORWARD_NOISE ? 3 : 2;
+  const accelerationG = new Float32Array(speedMps.length);
+  const factor = 1 / (2 * radius * INTERVAL_S * GRAVITY_MPS2);
+  for (let index = radius; index < speedMps.length - radius; index++) {
+    accelerationG[index] = (speedMps[index + radius] - speedMps[index - radius]) * factor;
+  }
+  return accelerationG;
+}

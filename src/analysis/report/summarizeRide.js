@@ -1,0 +1,64 @@
+import { INTERVAL_S } from '../constants';
+import { getTimeAt } from '../events/eventSpans';
+import { NO_RIDING_LEAN_MASK, SERIES_FLAGS } from '../seriesFlags';
+import { LEAN_BAND_COUNT, LEAN_BAND_WIDTH_DEG } from '../thresholds';
+
+/** Totals, maxima and time per lean band, from riding samples only. */
+export function summarizeRide(series) {
+  const { length, leanDeg, speedMps, flags } = series;
+  const leftCounts = new Array(LEAN_BAND_COUNT).fill(0);
+  const rightCounts = new Array(LEAN_BAND_COUNT).fill(0);
+  const left = { leanDeg: 0, index: -1 };
+  const right = { leanDeg: 0, index: -1 };
+  let firstRiding = -1;
+  let lastRiding = -1;
+  let ridingCount = 0;
+  let maxSpeedMps = 0;
+  for (let index = 0; index < length; index++) {
+    const sampleFlags = flags[index];
+    if (!(sampleFlags & SERIES_FLAGS.NOT_RIDING)) {
+      firstRiding = firstRiding < 0 ? index : firstRiding;
+      lastRiding = index;
+      ridingCount++;
+    }
+    if (speedMps[index] > maxSpeedMps && !(sampleFlags & SERIES_FLAGS.GPS_GAP)) {
+      maxSpeedMps = speedMps[index];
+    }
+    if (!(sampleFlags & NO_RIDING_LEAN_MASK)) {
+      const isLeft = leanDeg[index] < 0;
+      const magnitudeDeg = isLeft ? -leanDeg[index] : leanDeg[index];
+      const band = Math.floor(magnitudeDeg / LEAN_BAND_WIDTH_DEG);
+      (isLeft ? leftCounts : rightCounts)[band < LEAN_BAND_COUNT ? band : LEAN_BAND_COUNT - 1]++;
+      const peak = isLeft ? left : right;
+      if (magnitudeDeg > peak.leanDeg) {
+        peak.leanDeg = magnitudeDeg;
+        peak.index = index;
+      }
+    }
+  }
+
+  const getTime = index => (index < 0 ? null : getTimeAt(series, index));
+  const getPosition = index =>
+    index < 0 ? null : { lat: series.lat[index], lon: series.lon[index] };
+  const toSeconds = count => Math.round(count * INTERVAL_S * 10) / 10;
+  return {
+    totals: {
+      ridingStartT: getTime(Math.max(0, firstRiding)),
+      ridingEndT: getTime(lastRiding < 0 ? length - 1 : lastRiding),
+      distanceM: series.distanceM[length - 1],
+      movingTimeS: toSeconds(Math.min(ridingCount, length - 1)),
+      maxSpeedMps,
+      maxLeanLeftDeg: left.leanDeg,
+      maxLeanRightDeg: right.leanDeg,
+      maxLeanLeftAt: getPosition(left.index),
+      maxLeanRightAt: getPosition(right.index),
+      maxLeanLeftT: getTime(left.index),
+      maxLeanRightT: getTime(right.index),
+    },
+    leanBands: {
+      bandWidthDeg: LEAN_BAND_WIDTH_DEG,
+      leftS: leftCounts.map(toSeconds),
+      rightS: rightCounts.map(toSeconds),
+    },
+  };
+}
