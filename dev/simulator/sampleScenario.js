@@ -53,11 +53,11 @@ const SAMPLE_ROAD_VERTICES = [
   [-100, 1400, 0],
 ];
 
-/** The ride that newcomers open: about ten minutes on an imaginary pass, at up to 80 km/h. */
+/** The ride that newcomers open: about ten minutes on an imaginary pass, below 90 km/h. */
 export const SAMPLE_SCENARIO = {
   road: SAMPLE_ROAD_VERTICES.map(([eastM, northM, radiusM]) => ({ eastM, northM, radiusM })),
   lengthM: Infinity,
-  seed: 3,
+  seed: 5,
   pace: 1.03,
   maxGradePct: 7,
   vibrationMps2: 1.5,
