@@ -16,7 +16,7 @@ export function LiveUpdates() {
   const { apiClient, appState } = useServices();
   const dispatch = useDispatch();
   const account = useAccount();
-  const isOnline = useIsOnline();
+  const isOnline = useIsOnline(false);
   const isActive = useSyncExternalStore(appState.subscribe, appState.isActive);
 
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { removeTransferFiles } from '../storage/fileTransfer';
 import { signOut } from './account';
 import { localApi } from './localApi';
 import { loadRides } from './rides';
@@ -8,6 +9,7 @@ export const deleteAllData = () => async (dispatch, _, services) => {
   await services.rideStore.deleteAllRides();
   await services.segmentStore.clear();
   await services.tileSource.clearCache();
+  await removeTransferFiles(services.fileSystem);
   await dispatch(signOut());
   await services.keyValueStore.clear();
   dispatch(localApi.util.resetApiState());

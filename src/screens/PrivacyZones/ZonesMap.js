@@ -5,13 +5,27 @@ import { RideMap } from '../../components/RideMap';
 import { radii } from '../../theme/dimensions';
 import { getZoneFrame, useRecentRoutes, ZONE_COLOR } from './zoneMap';
 
+const MAX_LABEL_LENGTH = 14;
+
+function truncateLabel(name) {
+  const characters = [...name];
+  return characters.length > MAX_LABEL_LENGTH
+    ? `${characters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`
+    : name;
+}
+
 export function ZonesMap({ zones }) {
   const { t } = useTranslation();
   const { tracks } = useRecentRoutes();
   const layers = useMemo(
     () => ({
       circles: zones.map(zone => ({ ...zone, color: ZONE_COLOR })),
-      markers: zones.map(({ id, lat, lon, name }) => ({ id, lat, lon, label: name })),
+      markers: zones.map(({ id, lat, lon, name }) => ({
+        id,
+        lat,
+        lon,
+        label: truncateLabel(name),
+      })),
       fitPositions: zones.flatMap(getZoneFrame),
     }),
     [zones],

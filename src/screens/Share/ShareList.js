@@ -11,18 +11,20 @@ import { useFormatter } from '../../data/settings';
 /** Who a ride is shared with, each share with its way to withdraw it. */
 export function ShareList({ shares }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDate, formatDistance } = useFormatter();
   const [selectedShare, setSelectedShare] = useState(null);
 
   function renderShare(share) {
     const handles = share.recipients.map(({ handle }) => handle);
     const names = handles.join(', ');
+    const date = formatDate(share.createdAt, 'short');
+    const distance = formatDistance(share.summary.distanceM).text;
     return (
       <ListRow
         key={share.id}
         leading={handles.length > 0 && <Avatar handle={handles[0]} />}
         title={names || t('sharing.share.nobody')}
-        subtitle={t('sharing.share.sharedOn', { date: formatDate(share.createdAt, 'short') })}
+        subtitle={t('sharing.share.sharedOn', { date, distance })}
         trailing={
           <Button
             isCompact

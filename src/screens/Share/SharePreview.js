@@ -8,22 +8,30 @@ import { RideMap } from '../../components/RideMap';
 import { Stat, StatRow } from '../../components/Stat';
 import { useListZonesQuery } from '../../data/privacy';
 import { useFormatter, useSettings } from '../../data/settings';
+import { darkColors, mapColors } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 
-/** The upload as friends will see it, with the removed sections in grey. */
+const NO_ZONES = [];
+
+/** The track that is uploaded, with the removed sections in grey. */
 export function SharePreview({ ride, preview: { sharedRide, track, removedTrack } }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatAngle, formatDistance, formatLength } = useFormatter();
   const { trimM } = useSettings();
-  const { data: zones = [] } = useListZonesQuery();
-  const tracks = useMemo(
-    () => [
-      ...removedTrack.map(points => ({ points, isMuted: true })),
-      ...track.map(points => ({ points })),
-    ],
-    [removedTrack, track],
+  const { data: zones = NO_ZONES } = useListZonesQuery();
+  const layers = useMemo(
+    () => ({
+      // One bright colour: the lean scale's upright band is too close to the removed sections' grey.
+      tracks: [
+        ...removedTrack.map(points => ({ points, isMuted: true })),
+        ...track.map(points => ({ points, color: darkColors.accentText })),
+      ],
+      circles: zones.map(zone => ({ ...zone, color: mapColors.mutedTrack })),
+      fitPositions: [...removedTrack, ...track].flat(),
+    }),
+    [removedTrack, track, zones],
   );
 
   const summary = sharedRide?.summary;
@@ -32,8 +40,7 @@ export function SharePreview({ ride, preview: { sharedRide, track, removedTrack 
   return (
     <>
       <RideMap
-        hasLegend={Boolean(summary)}
-        tracks={tracks}
+        {...layers}
         accessibilityLabel={
           summary
             ? t('sharing.share.mapLabel', { distance: formatDistance(summary.distanceM).text })
@@ -43,7 +50,12 @@ export function SharePreview({ ride, preview: { sharedRide, track, removedTrack 
       />
       {summary && (
         <StatRow style={styles.stats}>
-          <Stat isSmall label={t('sharing.share.shared')} {...formatDistance(summary.distanceM)} />
+          <Stat
+            isSmall
+            tone="accentText"
+            label={t('sharing.share.shared')}
+            {...formatDistance(summary.distanceM)}
+          />
           <Stat
             isSmall
             tone="secondaryText"
