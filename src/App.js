@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { createAppStore } from './data/createAppStore';
+import { LiveUpdates } from './data/LiveUpdates';
 import { ServicesContext } from './data/ServicesContext';
 import { i18n } from './i18n/i18n';
 import { LaunchGate } from './navigation/LaunchGate';
@@ -28,7 +29,10 @@ export function AppProviders({ services, children }) {
           <Provider store={store}>
             <I18nextProvider i18n={i18n}>
               <ThemeProvider>
-                <LaunchGate>{children}</LaunchGate>
+                <LaunchGate>
+                  <LiveUpdates />
+                  {children}
+                </LaunchGate>
               </ThemeProvider>
             </I18nextProvider>
           </Provider>

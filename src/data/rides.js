@@ -45,3 +45,17 @@ export function useRide(rideId) {
     rideId === SAMPLE_RIDE_ID ? getSampleRide() : state.rides.find(ride => ride.id === rideId),
   );
 }
+
+const storageApi = localApi.injectEndpoints({
+  endpoints: builder => ({
+    getUsedBytes: builder.query({
+      query: () => services => services.rideStore.getUsedBytes(),
+      providesTags: ['Rides'],
+    }),
+  }),
+});
+
+/** The size of all stored rides; undefined until it is known. */
+export function useUsedBytes() {
+  return storageApi.useGetUsedBytesQuery().data;
+}

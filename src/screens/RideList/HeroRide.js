@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { RideTrackMap } from '../../components/RideTrackMap';
+import { Stat, StatRow } from '../../components/Stat';
+import { useRideOverview } from '../../data/rideAnalysis';
+import { useFormatter } from '../../data/settings';
+import { darkColors } from '../../theme/colors';
+import { radii } from '../../theme/dimensions';
+import { ThemeProvider } from '../../theme/ThemeProvider';
+
+export function HeroRide({ ride }) {
+  const { t } = useTranslation();
+  const { formatAngle, formatDate, formatDistance, formatDuration } = useFormatter();
+  const overview = useRideOverview(ride.id);
+  const leanPair = t('rides.leanPair', {
+    left: formatAngle(ride.maxLeanLeftDeg),
+    right: formatAngle(ride.maxLeanRightDeg),
+  });
+
+  return (
+    <ThemeProvider isAlwaysDark>
+      <View style={styles.hero}>
+        <RideTrackMap
+          ride={ride}
+          track={overview.data?.track}
+          trackWidth={3.5}
+          style={styles.map}
+        />
+        <View style={styles.details}>
+          <View>
+            <AppText variant="label" tone="secondaryText">
+              {formatDate(ride.startedAt, 'long')}
+            </AppText>
+            <AppText variant="subtitle" numberOfLines={2}>
+              {ride.name}
+            </AppText>
+          </View>
+          <StatRow>
+            <Stat label={t('common.stats.distance')} {...formatDistance(ride.distanceM)} />
+            <Stat label={t('common.stats.time')} {...formatDuration(ride.durationS)} />
+            <Stat label={t('rides.leanBothSides')} value={leanPair} />
+          </StatRow>
+        </View>
+      </View>
+    </ThemeProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { borderRadius: radii.hero, overflow: 'hidden', backgroundColor: darkColors.card },
+  map: { aspectRatio: 1.5, pointerEvents: 'none' },
+  details: { paddingHorizontal: 20, paddingTop: 16, paddingBottom: 22, gap: 10 },
+});
