@@ -4,8 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../theme/createStyleHook';
 import { AppText } from './AppText';
 
-/** A modal panel at the bottom of the screen, shown for as long as it is mounted. */
-export function Sheet({ title, message, onClose, children }) {
+/**
+ * A modal panel at the bottom of the screen, shown for as long as it is mounted.
+ * `isCovered` hides it while one of its children shows a sheet of its own.
+ */
+export function Sheet({ title, message, isCovered = false, onClose, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -21,7 +24,7 @@ export function Sheet({ title, message, onClose, children }) {
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { paddingTop: insets.top }]}
+        style={[styles.backdrop, isCovered && styles.covered, { paddingTop: insets.top }]}
       >
         <Pressable
           role="button"
@@ -51,6 +54,7 @@ export function Sheet({ title, message, onClose, children }) {
 
 const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  covered: { opacity: 0 },
   sheet: {
     flexShrink: 1,
     backgroundColor: colors.background,

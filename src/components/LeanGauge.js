@@ -1,0 +1,60 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Ellipse, Path } from 'react-native-svg';
+import { useFormatter } from '../data/settings';
+import { sceneColors } from '../theme/bikeColors';
+import { getLeanColor } from '../theme/colors';
+import { SvgBike } from './Bike/SvgBike';
+import { Card } from './Card';
+import { buildArcPath, listArcSegments } from './leanArc';
+import { ARC_WIDTH, LeanScale } from './LeanScale';
+import { Stat } from './Stat';
+
+const WIDTH = 300;
+const HEIGHT = 176;
+const CIRCLE = { x: WIDTH / 2, y: 162, radius: 134 };
+const BIKE = { x: WIDTH / 2, y: 170, scale: 0.7 };
+
+/** A card with a ride's maximum lean to each side, both given as magnitudes. */
+export const LeanGauge = memo(function LeanGauge({ leftDeg, rightDeg }) {
+  const { t } = useTranslation();
+  const { formatAngle } = useFormatter();
+  const left = formatAngle(leftDeg);
+  const right = formatAngle(rightDeg);
+
+  return (
+    <Card
+      accessible
+      role="img"
+      accessibilityLabel={t('common.stats.leanGauge', { left, right })}
+      style={styles.card}
+    >
+      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
+        <LeanScale circle={CIRCLE} />
+        {[-leftDeg, rightDeg].flatMap(listArcSegments).map(({ startDeg, endDeg }) => (
+          <Path
+            key={startDeg}
+            d={buildArcPath(CIRCLE, startDeg, endDeg)}
+            fill="none"
+            stroke={getLeanColor(startDeg)}
+            strokeWidth={ARC_WIDTH}
+          />
+        ))}
+        <Ellipse cx={BIKE.x} cy={BIKE.y} rx={34} ry={4} fill={sceneColors.shadow} opacity={0.35} />
+        <SvgBike {...BIKE} leanDeg={-leftDeg} opacity={0.2} />
+        <SvgBike {...BIKE} leanDeg={rightDeg} opacity={0.2} />
+        <SvgBike {...BIKE} />
+      </Svg>
+      <View style={styles.values}>
+        <Stat label={t('common.stats.maxLeft')} value={left} />
+        <Stat isRightAligned label={t('common.stats.maxRight')} value={right} />
+      </View>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 10, paddingBottom: 12 },
+  values: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -50 },
+});

@@ -1,0 +1,40 @@
+import { Path, Text } from 'react-native-svg';
+import { darkColors } from '../theme/colors';
+import { fonts } from '../theme/typography';
+import { ARC_LABEL_ANGLES_DEG, buildArcPath, FULL_ARC_SEGMENTS, getArcPoint } from './leanArc';
+
+export const ARC_WIDTH = 9;
+
+/** The unlit arc of a lean gauge and its labels, inside an Svg. */
+export function LeanScale({ circle }) {
+  const path = FULL_ARC_SEGMENTS.map(({ startDeg, endDeg }) =>
+    buildArcPath(circle, startDeg, endDeg),
+  ).join('');
+  return (
+    <>
+      <Path
+        d={path}
+        fill="none"
+        stroke={darkColors.text}
+        strokeOpacity={0.09}
+        strokeWidth={ARC_WIDTH}
+      />
+      {ARC_LABEL_ANGLES_DEG.map(angleDeg => {
+        const { x, y } = getArcPoint({ ...circle, radius: circle.radius + 17 }, angleDeg);
+        return (
+          <Text
+            key={angleDeg}
+            x={x}
+            y={y + 4}
+            textAnchor="middle"
+            fontFamily={fonts.medium}
+            fontSize={11}
+            fill={darkColors.secondaryText}
+          >
+            {String(Math.abs(angleDeg))}
+          </Text>
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,135 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Play from 'lucide-react-native/icons/play';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
+import { IconButton } from '../components/IconButton';
+import { LeanGauge } from '../components/LeanGauge';
+import { Notice } from '../components/Notice';
+import { PendingRideScreen } from '../components/PendingRideScreen';
+import { RideTotals } from '../components/RideTotals';
+import { Screen } from '../components/Screen';
+import { useRideOverview } from '../data/rideAnalysis';
+import { useRide } from '../data/rides';
+import { useIsSignedIn } from '../data/session';
+import { useFormatter } from '../data/settings';
+import { radii, spacing } from '../theme/dimensions';
+import { AccuracyCard } from './RideSummary/AccuracyCard';
+import { CropOffer } from './RideSummary/CropOffer';
+import { EventCards } from './RideSummary/EventCards';
+import { FirmMountCard } from './RideSummary/FirmMountCard';
+import { NotedTrackMap } from './RideSummary/NotedTrackMap';
+import { RideMenu } from './RideSummary/RideMenu';
+import { RideNotes } from './RideSummary/RideNotes';
+
+export function RideSummaryScreen({ navigation, route }) {
+  const { rideId } = route.params;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const ride = useRide(rideId);
+  const overview = useRideOverview(rideId);
+  const isSignedIn = useIsSignedIn();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const openScreen = name => navigation.navigate(name, { rideId });
+
+  if (!ride) {
+    return <Screen title="" />;
+  }
+
+  const header = {
+    title: ride.name,
+    subtitle: ride.isSample
+      ? t('summary.simulated')
+      : t('summary.startTime', {
+          date: formatDate(ride.startedAt, 'full'),
+          time: formatDate(ride.startedAt, 'time'),
+        }),
+    actions: !ride.isSample && (
+      <>
+        {isSignedIn && (
+          <IconButton icon={Share} label={t('summary.share')} onPress={() => openScreen('Share')} />
+        )}
+        <IconButton icon={Ellipsis} label={t('summary.more')} onPress={() => setIsMenuOpen(true)} />
+        {isMenuOpen && <RideMenu ride={ride} onClose={() => setIsMenuOpen(false)} />}
+      </>
+    ),
+  };
+
+  if (!overview.data) {
+    return <PendingRideScreen {...header} queries={[overview]} />;
+  }
+
+  return (
+    <Screen
+      {...header}
+      footer={
+        <ButtonRow>
+          <Button icon={Play} label={t('summary.replay')} onPress={() => openScreen('Replay')} />
+          <Button
+            variant="secondary"
+            label={t('summary.tireView')}
+            onPress={() => openScreen('Tire')}
+          />
+        </ButtonRow>
+      }
+    >
+      <View style={styles.hero}>
+        <NotedTrackMap hasLegend ride={ride} overview={overview.data} style={styles.map} />
+        <IconButton
+          icon={Maximize}
+          label={t('summary.openMap')}
+          onPress={() => openScreen('RideMap')}
+          style={styles.mapButton}
+        />
+      </View>
+      <View>
+        <RideTotals ride={ride} />
+        <MovingTime ride={ride} />
+      </View>
+      {ride.endReason && (
+        <Notice kind="warning" message={t(`recording.endReason.${ride.endReason}`)} />
+      )}
+      {!ride.isSample && <CropOffer ride={ride} overview={overview.data} />}
+      <LeanGauge leftDeg={ride.maxLeanLeftDeg} rightDeg={ride.maxLeanRightDeg} />
+      <EventCards ride={ride} />
+      <AccuracyCard
+        score={ride.accuracyScore}
+        accuracy={overview.data.accuracy}
+        onPress={() => openScreen('Accuracy')}
+      />
+      <RideNotes ride={ride} overview={overview.data} />
+      {ride.isSample ? (
+        <Notice icon={FlaskConical} message={t('summary.sampleNotice')} />
+      ) : (
+        <FirmMountCard ride={ride} />
+      )}
+    </Screen>
+  );
+}
+
+function MovingTime({ ride }) {
+  const { t } = useTranslation();
+  const { formatDuration, formatSpeed } = useFormatter();
+  return (
+    <AppText variant="label" tone="secondaryText" style={styles.movingTime}>
+      {t('summary.movingTime', {
+        duration: formatDuration(ride.movingTimeS).text,
+        speed: formatSpeed(ride.distanceM / Math.max(1, ride.movingTimeS)).text,
+      })}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { marginHorizontal: -spacing.cardGap },
+  map: { aspectRatio: 1.55, borderRadius: radii.hero },
+  mapButton: { position: 'absolute', top: 14, right: 14 },
+  movingTime: { paddingHorizontal: 4, marginTop: -4, marginBottom: 4 },
+});
