@@ -1,0 +1,92 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import {
+  useAnimatedReaction,
+  useFrameCallback,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useRideSeries } from '../../data/rideAnalysis';
+import {
+  buildWindow,
+  EMPTY_FRAME,
+  getFrame,
+  getWindowRange,
+  isInWindow,
+  WINDOW_STEP_MS,
+} from './replayWindow';
+
+// After the app was in the background, playback continues rather than jumps.
+const MAX_FRAME_INTERVAL_MS = 250;
+
+/** The replay's clock over `span` (`{startT, endT}`). `timeMs` and `frame` change on the UI thread. */
+export function usePlayback(rideId, { startT, endT }) {
+  const isFocused = useIsFocused();
+  const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
+  const [rate, setRate] = useState(1);
+  const [windowIndex, setWindowIndex] = useState(Math.floor(startT / WINDOW_STEP_MS));
+  const windowRange = useMemo(() => getWindowRange(windowIndex), [windowIndex]);
+  const series = useRideSeries(rideId, windowRange);
+  const timeMs = useSharedValue(startT);
+  const window = useSharedValue(null);
+  const frame = useSharedValue(EMPTY_FRAME);
+
+  useEffect(() => {
+    if (series.data?.length > 0) {
+      window.value = buildWindow(series.data, windowRange);
+    }
+  }, [series.data, windowRange, window]);
+
+  const advanceTime = useCallback(
+    ({ timeSincePreviousFrame }) => {
+      'worklet';
+      if (isInWindow(window.value, timeMs.value)) {
+        const stepMs = rate * Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_INTERVAL_MS);
+        timeMs.value = Math.min(endT, timeMs.value + stepMs);
+      }
+    },
+    [rate, endT, timeMs, window],
+  );
+  const frameCallback = useFrameCallback(advanceTime, false);
+  useEffect(
+    () => frameCallback.setActive(isPlaying && isFocused),
+    [frameCallback, isPlaying, isFocused],
+  );
+
+  useAnimatedReaction(
+    () => timeMs.value,
+    (currentMs, previousMs) => {
+      const currentIndex = Math.floor(currentMs / WINDOW_STEP_MS);
+      if (previousMs !== null && currentIndex !== Math.floor(previousMs / WINDOW_STEP_MS)) {
+        scheduleOnRN(setWindowIndex, currentIndex);
+      }
+      if (currentMs >= endT) {
+        scheduleOnRN(setIsPlaying, false);
+      }
+    },
+    [endT],
+  );
+  useAnimatedReaction(
+    () => (isInWindow(window.value, timeMs.value) ? getFrame(window.value, timeMs.value) : null),
+    currentFrame => {
+      if (currentFrame) {
+        frame.value = currentFrame;
+      }
+    },
+    [],
+  );
+
+  function seekTo(targetMs) {
+    timeMs.value = Math.max(startT, Math.min(endT, targetMs));
+  }
+
+  function togglePlaying() {
+    if (!isPlaying && timeMs.value >= endT) {
+      seekTo(startT);
+    }
+    setIsPlaying(!isPlaying);
+  }
+
+  return { timeMs, frame, isPlaying, rate, series, setRate, seekTo, togglePlaying };
+}

@@ -1,0 +1,65 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, renderApp } from '../../test/renderApp';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+async function renderReplay(params) {
+  await renderApp({ route: 'Replay', params: { rideId: 'sample', ...params } });
+  await screen.findByRole('button', { name: 'Pause' });
+}
+
+const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+test('plays a ride in real time', async () => {
+  await renderReplay();
+
+  await advanceTime(3500);
+
+  expect(screen.getByText('0:03')).toBeOnTheScreen();
+});
+
+test('plays four times as fast at 4×', async () => {
+  await renderReplay();
+
+  fireEvent.press(screen.getByRole('radio', { name: '4×' }));
+  await advanceTime(2125);
+
+  expect(screen.getByText('0:08')).toBeOnTheScreen();
+});
+
+test('holds its position while paused', async () => {
+  await renderReplay();
+
+  await pressButton('Pause');
+  await advanceTime(3000);
+
+  expect(screen.getByText('0:00')).toBeOnTheScreen();
+});
+
+test('plays on from a scrubbed position in another window', async () => {
+  await renderReplay();
+
+  fireEvent(screen.getByLabelText('Position in the replay'), 'valueChange', 300000);
+  await advanceTime(100);
+  await advanceTime(2400);
+
+  expect(screen.getByText('5:02')).toBeOnTheScreen();
+});
+
+test('stops at the end of a single corner', async () => {
+  await renderReplay({ cornerId: 0 });
+
+  fireEvent.press(screen.getByRole('radio', { name: '4×' }));
+  await advanceTime(8000);
+
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+test('moves from one corner to the next', async () => {
+  await renderReplay({ cornerId: 0 });
+
+  await pressButton('Next corner');
+
+  expect(screen.getByText('Corner 2 · Sample ride')).toBeOnTheScreen();
+});
