@@ -1,0 +1,125 @@
+package apitest
+
+import (
+	"cmp"
+	"crypto/rand"
+	"io"
+	"net/mail"
+	"os"
+	"regexp"
+	"sync/atomic"
+	"testing"
+	"time"
+
+	"github.com/emersion/go-smtp"
+	"github.com/hibiken/asynq"
+	"github.com/stretchr/testify/require"
+
+	"tornante.app/server/internal/config"
+)
+
+const defaultRedisURL = "redis://127.0.0.1:6379"
+
+var codePattern = regexp.MustCompile(`\b[A-Z2-7]{5}-[A-Z2-7]{5}\b`)
+
+// Message is a received mail.
+type Message struct {
+	To   string
+	Code string
+}
+
+// Mailbox is a local SMTP listener with a Redis queue of its own.
+type Mailbox struct {
+	// RejectionCount is the number of deliveries still to refuse with a temporary error.
+	RejectionCount atomic.Int32
+
+	messages  chan Message
+	redisURL  string
+	smtpURL   string
+	queueName string
+	inspector *asynq.Inspector
+	t         testing.TB
+}
+
+// StartMailbox starts the listener. Pass Configure to Start.
+func StartMailbox(t testing.TB) *Mailbox {
+	listener := listenOnLoopback(t)
+	mailbox := &Mailbox{
+		messages:  make(chan Message, 100),
+		redisURL:  cmp.Or(os.Getenv("TEST_REDIS_URL"), defaultRedisURL),
+		smtpURL:   "smtp://" + listener.Addr().String(),
+		queueName: "tornante_test_" + rand.Text(),
+		t:         t,
+	}
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{mailbox: mailbox}, nil }))
+	go smtpServer.Serve(listener)
+	t.Cleanup(func() { smtpServer.Close() })
+
+	connection, err := asynq.ParseRedisURI(mailbox.redisURL)
+	require.NoError(t, err, "TEST_REDIS_URL must be a URL")
+	mailbox.inspector = asynq.NewInspector(connection)
+	if _, err := mailbox.inspector.Queues(); err != nil {
+		t.Fatalf("the mail tests need Redis (default %s); start it or set TEST_REDIS_URL: %v", defaultRedisURL, err)
+	}
+	t.Cleanup(func() {
+		// The queue does not exist if the test enqueued nothing.
+		_ = mailbox.inspector.DeleteQueue(mailbox.queueName, true)
+		require.NoError(t, mailbox.inspector.Close())
+	})
+	return mailbox
+}
+
+// Configure is an Option that sends the server's mail to this mailbox.
+func (m *Mailbox) Configure(settings *config.Config) {
+	settings.RedisURL, settings.SMTPURL, settings.MailQueue = m.redisURL, m.smtpURL, m.queueName
+	settings.MailFrom = "Tornante <no-reply@example.com>"
+}
+
+// ReceiveMessage waits for the next mail.
+func (m *Mailbox) ReceiveMessage() Message {
+	m.t.Helper()
+	select {
+	case message := <-m.messages:
+		return message
+	case <-time.After(waitTimeout):
+		m.t.Fatal("timeout waiting for a mail")
+		return Message{}
+	}
+}
+
+// CountMessages waits until the queue is empty and returns the number of unread mails.
+func (m *Mailbox) CountMessages() int {
+	WaitUntil(m.t, "the mail queue is empty", func() bool {
+		info, err := m.inspector.GetQueueInfo(m.queueName)
+		return err == nil && info.Size == 0
+	})
+	return len(m.messages)
+}
+
+// smtpSession implements smtp.Session.
+type smtpSession struct {
+	mailbox   *Mailbox
+	recipient string
+}
+
+func (s *smtpSession) Reset()                               {}
+func (s *smtpSession) Logout() error                        { return nil }
+func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
+
+func (s *smtpSession) Rcpt(to string, _ *smtp.RcptOptions) error {
+	if s.mailbox.RejectionCount.Add(-1) >= 0 {
+		return &smtp.SMTPError{Code: 451, Message: "temporary failure"}
+	}
+	s.recipient = to
+	return nil
+}
+
+func (s *smtpSession) Data(reader io.Reader) error {
+	message, err := mail.ReadMessage(reader)
+	if err != nil {
+		return err
+	}
+	body, err := io.ReadAll(message.Body)
+	s.mailbox.messages <- Message{To: s.recipient, Code: string(codePattern.Find(body))}
+	return err
+}

@@ -1,0 +1,65 @@
+package sharedride
+
+import (
+	"bytes"
+	"encoding/json"
+	"reflect"
+)
+
+// Required numbers are pointers, so that validation can tell a missing field from zero.
+
+// Summary is the uploaded summary, and its columns in shared_rides.
+type Summary struct {
+	Name            string    `json:"name" validate:"required,max=200"`
+	StartedAtMs     *int64    `json:"startedAt" validate:"required,epoch_ms"`
+	EndedAtMs       *int64    `json:"endedAt" validate:"required,epoch_ms,gtefield=StartedAtMs"`
+	DistanceM       *float64  `json:"distanceM" validate:"required,min=0,max=10000000"`
+	DurationS       *float64  `json:"durationS" validate:"required,min=0,max=172800"`
+	MaxSpeedMps     *float64  `json:"maxSpeedMps" validate:"required,speed_mps"`
+	MaxLeanLeftDeg  *float64  `json:"maxLeanLeftDeg" validate:"required,lean_magnitude"`
+	MaxLeanRightDeg *float64  `json:"maxLeanRightDeg" validate:"required,lean_magnitude"`
+	MaxLeanLeftAt   *position `json:"maxLeanLeftAt" gorm:"serializer:json"`
+	MaxLeanRightAt  *position `json:"maxLeanRightAt" gorm:"serializer:json"`
+	FirmMount       *bool     `json:"firmMount" validate:"required"`
+	AccuracyScore   *float64  `json:"accuracyScore" validate:"required,min=0,max=100"`
+}
+
+type position struct {
+	Lat *float64 `json:"lat" validate:"required,min=-90,max=90"`
+	Lon *float64 `json:"lon" validate:"required,min=-180,max=180"`
+}
+
+type trackSection struct {
+	Polyline    string      `json:"polyline"`
+	TimestampMs pointValues `json:"timestampMs" validate:"min=1,dive,ride_time_ms"`
+	LeanDeg     pointValues `json:"leanDeg" validate:"eqfield=TimestampMs,dive,min=-90,max=90"`
+	SpeedMps    pointValues `json:"speedMps" validate:"eqfield=TimestampMs,dive,speed_mps"`
+}
+
+type corner struct {
+	Direction   string   `json:"direction" validate:"oneof=left right"`
+	StartT      *float64 `json:"startT" validate:"required,ride_time_ms"`
+	TurnInT     *float64 `json:"turnInT" validate:"required,ride_time_ms"`
+	ApexT       *float64 `json:"apexT" validate:"required,ride_time_ms,gtefield=StartT"`
+	ThrottleOnT *float64 `json:"throttleOnT" validate:"omitnil,ride_time_ms"`
+	EndT        *float64 `json:"endT" validate:"required,ride_time_ms,gtefield=ApexT"`
+	MaxLeanDeg  *float64 `json:"maxLeanDeg" validate:"required,lean_magnitude"`
+	EntrySpeed  *float64 `json:"entrySpeed" validate:"required,speed_mps"`
+	ApexSpeed   *float64 `json:"apexSpeed" validate:"required,speed_mps"`
+	ExitSpeed   *float64 `json:"exitSpeed" validate:"required,speed_mps"`
+}
+
+// pointValues holds one number for each point of a section.
+type pointValues []float64
+
+// UnmarshalJSON refuses an oversized array before allocating it. It also refuses null, which is
+// how JavaScript encodes NaN and which encoding/json would read as 0.
+func (v *pointValues) UnmarshalJSON(data []byte) error {
+	if bytes.Count(data, []byte(",")) >= maxPointCount {
+		return errTooManyPoints
+	}
+	if bytes.Contains(data, []byte("null")) {
+		return &json.UnmarshalTypeError{Value: "null", Type: reflect.TypeFor[float64]()}
+	}
+	return json.Unmarshal(data, (*[]float64)(v))
+}
