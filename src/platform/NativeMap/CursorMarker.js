@@ -25,7 +25,6 @@ export function CursorMarker({ cursor, zIndex }) {
   useAnimatedReaction(
     () => cursor.value,
     nextPosition => scheduleOnRN(schedulePosition, nextPosition),
-    [cursor, schedulePosition],
   );
   useEffect(() => () => clearTimeout(update.timer), [update]);
 
