@@ -11,6 +11,7 @@ import {
 
 const REFRESH_INTERVAL_MS = 200;
 const SKIP_DURATION_S = 300;
+const KILL_DOWNTIME_S = 10;
 const LOW_FREE_BYTES = 20e6;
 const NORMAL_FREE_BYTES = 64e9;
 
@@ -94,7 +95,12 @@ function createPhoneFields(actions) {
       onChange: isOffline => actions.setOnline(!isOffline),
     }),
     createToggleField('Locked', { value: () => getState().isLocked, onChange: actions.setLocked }),
-    createButtonField('Kill and relaunch', { onClick: () => location.reload() }),
+    createButtonField('Kill and relaunch', {
+      onClick: () => {
+        actions.skipTime(KILL_DOWNTIME_S);
+        location.reload();
+      },
+    }),
     createButtonField('Add past rides', {
       onClick: async () => {
         await actions.seedHistory();
@@ -120,7 +126,7 @@ export function mountControls(element, preview) {
 
   element.append(
     createElement('h2', {}, 'Simulator'),
-    createElement('p', {}, 'Tap Record, then Start, and a simulated bike sets off.'),
+    createElement('p', {}, 'A simulated bike sets off when you tap Start.'),
     lockScreen.element,
     createSection('Bike', ...getElements(rideFields)),
     createSection('Phone settings', ...getElements(phoneFields)),

@@ -134,6 +134,11 @@ export function createPreviewDevice() {
         saveState({ slipTimesS: [...state.slipTimesS, getRouteMs() / 1000] });
       }
     },
+    /** Lets time pass without samples, as it does while the app is not running. */
+    skipTime(durationS) {
+      clock.advance(1000 * durationS);
+      saveState();
+    },
     /** Rides on for `durationS` as fast as possible, pausing each second for the recorder's writes. */
     async rideFor(durationS) {
       for (let playedS = 0; playedS < durationS && isRiding(); playedS += 1) {

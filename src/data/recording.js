@@ -13,42 +13,37 @@ export function useRecorderState() {
 }
 
 /** Calls `poll` at intervals while the app is visible, so that a locked phone renders nothing. */
-function useForegroundPolling(poll) {
-  const { appState } = useServices();
-  useEffect(() => {
-    let timerId;
-    function restartTimer(isActive) {
-      clearInterval(timerId);
-      if (isActive) {
-        poll();
-        timerId = setInterval(poll, POLL_INTERVAL_MS);
-      }
+function pollInForeground(appState, poll) {
+  let timerId;
+  function restartTimer(isActive) {
+    clearInterval(timerId);
+    if (isActive) {
+      poll();
+      timerId = setInterval(poll, POLL_INTERVAL_MS);
     }
-    restartTimer(appState.isActive());
-    const unsubscribe = appState.subscribe(restartTimer);
-    return () => {
-      unsubscribe();
-      clearInterval(timerId);
-    };
-  }, [appState, poll]);
+  }
+  restartTimer(appState.isActive());
+  const unsubscribe = appState.subscribe(restartTimer);
+  return () => {
+    unsubscribe();
+    clearInterval(timerId);
+  };
 }
 
-/** `{elapsedS, gpsQuality}` of the ride being recorded. The last values remain after it ends. */
+/** The current result of `getValue`, a primitive that changes with time and sends no event. */
+function usePolledValue(getValue) {
+  const { appState } = useServices();
+  const subscribe = useCallback(onPoll => pollInForeground(appState, onPoll), [appState]);
+  return useSyncExternalStore(subscribe, getValue);
+}
+
+/** `{elapsedS, gpsQuality}` of the ride being recorded. */
 export function useLiveStatus() {
   const { recorder } = useServices();
-  const [elapsedS, setElapsedS] = useState(0);
-  const [gpsQuality, setGpsQuality] = useState('searching');
-
-  useForegroundPolling(
-    useCallback(() => {
-      const liveStatus = recorder.getLiveStatus();
-      if (liveStatus) {
-        setElapsedS(Math.floor(liveStatus.elapsedMs / 1000));
-        setGpsQuality(liveStatus.gpsQuality);
-      }
-    }, [recorder]),
-  );
-  return { elapsedS, gpsQuality };
+  return {
+    elapsedS: usePolledValue(() => Math.floor(recorder.getLiveStatus().elapsedMs / 1000)),
+    gpsQuality: usePolledValue(() => recorder.getLiveStatus().gpsQuality),
+  };
 }
 
 /** Whether the app is in the foreground. */
@@ -64,30 +59,19 @@ function useIsAppActive() {
 export function useGpsQuality(isEnabled) {
   const { clock, positionSensor } = useServices();
   const isAppActive = useIsAppActive();
-  const [gpsQuality, setGpsQuality] = useState('searching');
+  const [lastFix, setLastFix] = useState(null);
 
   useEffect(() => {
     if (!isEnabled || !isAppActive) {
       return undefined;
     }
-    let lastFix = null;
-    const updateQuality = () => setGpsQuality(getGpsQuality(lastFix, clock.getMonotonicMs()));
-    const setLastFix = fix => {
-      lastFix = fix && { hAccM: fix.hAccM, arrivalMs: clock.getMonotonicMs() };
-      updateQuality();
-    };
-    const unsubscribe = positionSensor.subscribe({
-      onFix: setLastFix,
+    return positionSensor.subscribe({
+      onFix: ({ hAccM }) => setLastFix({ hAccM, arrivalMs: clock.getMonotonicMs() }),
       onError: () => setLastFix(null),
     });
-    const timerId = setInterval(updateQuality, POLL_INTERVAL_MS);
-    return () => {
-      unsubscribe();
-      clearInterval(timerId);
-    };
   }, [clock, positionSensor, isEnabled, isAppActive]);
 
-  return gpsQuality;
+  return usePolledValue(() => getGpsQuality(lastFix, clock.getMonotonicMs()));
 }
 
 /**

@@ -6,7 +6,6 @@ import { readSettings } from '../storage/settingsStorage';
 import { createOdometer } from './createOdometer';
 import { planRecovery } from './endConditions';
 import { getDefaultRideName } from './getDefaultRideName';
-import { getGpsQuality } from './getGpsQuality';
 import { createRideClock } from './rideClock';
 import { findStartBlockers } from './startBlockers';
 import { startCapture } from './startCapture';
@@ -38,6 +37,7 @@ export function createRecorder(services) {
   let state = { status: 'idle', rideId: null, finishedRideId: null };
   let capture = null;
   let endChanges = null;
+  let finalLiveStatus = { elapsedMs: 0, gpsQuality: 'searching' };
 
   function setState(changes) {
     state = { ...state, ...changes };
@@ -122,7 +122,9 @@ export function createRecorder(services) {
     }
     setState({ status: 'stopping' });
     if (capture) {
+      finalLiveStatus = capture.getLiveStatus();
       endChanges = { endedAt: await capture.stop(), endReason };
+      capture = null;
     }
     try {
       await markFinished(state.rideId, endChanges);
@@ -130,7 +132,6 @@ export function createRecorder(services) {
       setState({ status: 'save_failed' });
       throw error;
     } finally {
-      capture = null;
       await releaseDevice();
     }
   }
@@ -211,13 +212,7 @@ export function createRecorder(services) {
       return () => listeners.delete(listener);
     },
 
-    /** Values that change continuously, for a screen to poll. Null unless a ride records. */
-    getLiveStatus() {
-      if (!capture) {
-        return null;
-      }
-      const elapsedMs = capture.getElapsedMs();
-      return { elapsedMs, gpsQuality: getGpsQuality(capture.getLastFix(), elapsedMs) };
-    },
+    /** Values that change continuously, for a screen to poll. They freeze when the ride ends. */
+    getLiveStatus: () => capture?.getLiveStatus() ?? finalLiveStatus,
   };
 }

@@ -2,6 +2,7 @@ import { MAX_RIDE_DURATION_MS } from '../analysis/thresholds';
 import { i18n } from '../i18n/i18n';
 import { createFixAligner } from './createFixAligner';
 import { checkPermissions, checkStorage } from './endConditions';
+import { getGpsQuality } from './getGpsQuality';
 import {
   FLUSH_INTERVAL_MS,
   LOCK_SCREEN_INTERVAL_MS,
@@ -154,8 +155,11 @@ export function startCapture(
 
   return {
     flushSamples,
-    getElapsedMs: rideClock.getElapsedMs,
-    getLastFix: () => lastFix,
+
+    getLiveStatus() {
+      const elapsedMs = rideClock.getElapsedMs();
+      return { elapsedMs, gpsQuality: getGpsQuality(lastFix, elapsedMs) };
+    },
 
     /** Stops the sensors and writes what is buffered. Resolves to the ride's `endedAt`. */
     async stop() {

@@ -39,7 +39,7 @@ it('gives the reason for a permission before asking for it', async () => {
 
   await pressButton('I understand');
 
-  expect(screen.getByText('Your location gives each ride its route and speed.')).toBeVisible();
+  expect(screen.getByText('Location gives a ride its route and speed.')).toBeVisible();
   expect(await permissions.getStatus()).toEqual(NOT_ASKED);
 });
 

@@ -8,10 +8,10 @@ import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
+import { TaskProgress } from '../components/TaskProgress';
 import { analyzePendingRides, analyzeRide, useAnalysisJob } from '../data/analysisJobs';
 import { useRide } from '../data/rides';
 import { useFormatter } from '../data/settings';
-import { AnalysisProgress } from './Processing/AnalysisProgress';
 import { FailedRide } from './Processing/FailedRide';
 
 export function ProcessingScreen({ navigation, route }) {
@@ -47,6 +47,8 @@ export function ProcessingScreen({ navigation, route }) {
     );
   }
 
+  const dateText = formatter.formatDate(ride.startedAt, 'long');
+
   function renderState() {
     if (job?.status === 'failed') {
       return (
@@ -73,11 +75,18 @@ export function ProcessingScreen({ navigation, route }) {
         />
       );
     }
-    return <AnalysisProgress progress={rideState === 'ready' ? 1 : (job?.progress ?? 0)} />;
+    return (
+      <TaskProgress
+        title={t('recording.processing.title')}
+        message={t('recording.processing.message')}
+        label={t('recording.processing.progress')}
+        progress={rideState === 'ready' ? 1 : (job?.progress ?? 0)}
+      />
+    );
   }
 
   return (
-    <Screen title={ride.name} subtitle={formatter.formatDate(ride.startedAt, 'long')}>
+    <Screen title={ride.name} subtitle={dateText}>
       {Boolean(ride.endReason) && (
         <Notice kind="warning" message={t(`recording.endReason.${ride.endReason}`)} />
       )}

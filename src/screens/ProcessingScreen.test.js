@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createSensorFeed } from '../../test/createSensorFeed';
 import { createTestServices } from '../../test/createTestServices';
 import { pressButton, renderApp } from '../../test/renderApp';
@@ -50,7 +50,7 @@ it('deletes a failed ride after confirmation', async () => {
   const { rideStore } = await renderApp({ services: await recordRide(2000) });
 
   await pressButton('Delete ride');
-  await pressButton('Delete');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete ride' }).at(-1));
 
   expect(await screen.findByRole('tab', { name: 'Rides' })).toBeVisible();
   expect(await rideStore.listRides()).toEqual([]);

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { ErrorState } from '../components/ErrorState';
 import { GpsIndicator } from '../components/GpsIndicator';
@@ -18,6 +18,9 @@ export function RecordingScreen() {
   const { elapsedS, gpsQuality } = useLiveStatus();
 
   useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
     return () => subscription.remove();
   }, []);

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createSensorFeed } from '../../test/createSensorFeed';
@@ -33,7 +33,8 @@ it('shows the elapsed time and GPS state, and no way to leave', async () => {
   expect(screen.queryByRole('tab')).toBeNull();
 });
 
-it('consumes the back button', async () => {
+it('consumes Android’s back button', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderRecording();
 

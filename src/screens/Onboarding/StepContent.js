@@ -7,7 +7,7 @@ import { RoadIllustration } from '../../components/RoadIllustration';
 
 export function StepContent({ step, hasIllustration = true }) {
   const { t } = useTranslation();
-  const getText = name => t(`recording.onboarding.${step.key}.${name}`);
+  const keyPrefix = `recording.onboarding.${step.key}`;
 
   return (
     <>
@@ -15,10 +15,10 @@ export function StepContent({ step, hasIllustration = true }) {
         {hasIllustration && <RoadIllustration icon={step.icon} />}
         <View style={styles.text}>
           <AppText role="heading" variant="title" style={styles.centered}>
-            {getText('title')}
+            {t(`${keyPrefix}.title`)}
           </AppText>
           <AppText tone="secondaryText" style={styles.centered}>
-            {getText('message')}
+            {t(`${keyPrefix}.message`)}
           </AppText>
         </View>
       </View>
@@ -27,8 +27,8 @@ export function StepContent({ step, hasIllustration = true }) {
           <ListRow
             key={name}
             icon={icon}
-            title={getText(name)}
-            subtitle={getText(`${name}Detail`)}
+            title={t(`${keyPrefix}.${name}`)}
+            subtitle={t(`${keyPrefix}.${name}Detail`)}
           />
         ))}
       </ListGroup>
