@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../../test/renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+// For the whole file: Reanimated's frame loop outlives a test, and would stall on a timer switch.
+jest.useFakeTimers();
 
 async function renderReplay(params) {
   await renderApp({ route: 'Replay', params: { rideId: 'sample', ...params } });

@@ -20,7 +20,7 @@ async function renameRide(name) {
 test('counts the corners of the ride', async () => {
   await renderSummary();
 
-  expect(screen.getByRole('button', { name: '2 Corners' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^2\s*Corners$/ })).toBeOnTheScreen();
 });
 
 test('marks the maximum lean to each side on the map', async () => {

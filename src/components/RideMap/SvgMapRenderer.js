@@ -180,7 +180,7 @@ function Cursor({ cursor, projectPosition }) {
       opacity: cursor.value ? 1 : 0,
       transform: [{ translateX: x - CURSOR_SIZE / 2 }, { translateY: y - CURSOR_SIZE / 2 }],
     };
-  }, [cursor, projectPosition]);
+  });
 
   return (
     <Animated.View testID="map-cursor" style={[styles.overlay, animatedStyle]}>

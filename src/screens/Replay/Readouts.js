@@ -15,10 +15,7 @@ export function Readouts({ frame }) {
   const { convertSpeed, speedUnit } = useFormatter();
   const speedFactor = convertSpeed(1);
   const leanText = useDerivedValue(() => `${Math.round(Math.abs(frame.value.leanDeg))}°`);
-  const speedText = useDerivedValue(
-    () => String(Math.round(frame.value.speedMps * speedFactor)),
-    [speedFactor],
-  );
+  const speedText = useDerivedValue(() => String(Math.round(frame.value.speedMps * speedFactor)));
 
   return (
     <View style={styles.readouts}>

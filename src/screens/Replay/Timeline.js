@@ -23,10 +23,9 @@ export function Timeline({ span, corners, timeMs, onSeek }) {
   const [size, handleLayout] = useLayoutSize();
   const width = size?.width ?? 0;
   const { startT, endT } = span;
-  const playheadStyle = useAnimatedStyle(
-    () => ({ transform: [{ translateX: ((timeMs.value - startT) / (endT - startT)) * width }] }),
-    [startT, endT, width],
-  );
+  const playheadStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: ((timeMs.value - startT) / (endT - startT)) * width }],
+  }));
 
   return (
     <View>
@@ -89,7 +88,6 @@ function ClockedSlider({ span, corners, timeMs, onSeek }) {
         scheduleOnRN(setElapsedMs, currentMs);
       }
     },
-    [startT],
   );
 
   return (

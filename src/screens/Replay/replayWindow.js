@@ -43,35 +43,42 @@ export function buildWindow(series, range) {
   };
 }
 
-export function isInWindow(window, timeMs) {
+export function isInWindow(seriesWindow, timeMs) {
   'worklet';
-  return window !== null && timeMs >= window.range.startT && timeMs <= window.range.endT;
+  return (
+    seriesWindow !== null &&
+    timeMs >= seriesWindow.range.startT &&
+    timeMs <= seriesWindow.range.endT
+  );
 }
 
-function interpolateColumn(window, values, timeMs) {
+function interpolateColumn(seriesWindow, values, timeMs) {
   'worklet';
   const lastIndex = values.length - 1;
-  const exactIndex = Math.max(0, Math.min(lastIndex, (timeMs - window.startT) / window.intervalMs));
+  const exactIndex = Math.max(
+    0,
+    Math.min(lastIndex, (timeMs - seriesWindow.startT) / seriesWindow.intervalMs),
+  );
   const index = Math.floor(exactIndex);
   const nextValue = values[Math.min(lastIndex, index + 1)];
   return values[index] + (nextValue - values[index]) * (exactIndex - index);
 }
 
 /** Everything that one frame draws. `leanAheadDeg` shapes the road in front of the bike. */
-export function getFrame(window, timeMs) {
+export function getFrame(seriesWindow, timeMs) {
   'worklet';
-  const readValue = values => interpolateColumn(window, values, timeMs);
-  const lon = readValue(window.lon);
+  const readValue = values => interpolateColumn(seriesWindow, values, timeMs);
+  const lon = readValue(seriesWindow.lon);
   return {
-    position: { lat: readValue(window.lat), lon: lon - 360 * Math.round(lon / 360) },
-    leanDeg: readValue(window.leanDeg),
+    position: { lat: readValue(seriesWindow.lat), lon: lon - 360 * Math.round(lon / 360) },
+    leanDeg: readValue(seriesWindow.leanDeg),
     leanAheadDeg: ROAD_PREVIEW_MS.map(aheadMs =>
-      interpolateColumn(window, window.leanDeg, timeMs + aheadMs),
+      interpolateColumn(seriesWindow, seriesWindow.leanDeg, timeMs + aheadMs),
     ),
-    speedMps: readValue(window.speedMps),
-    distanceM: readValue(window.distanceM),
-    headingDeg: readValue(window.headingDeg),
-    braking: readValue(window.braking),
+    speedMps: readValue(seriesWindow.speedMps),
+    distanceM: readValue(seriesWindow.distanceM),
+    headingDeg: readValue(seriesWindow.headingDeg),
+    braking: readValue(seriesWindow.braking),
   };
 }
 

@@ -26,11 +26,11 @@ test('holds the last sample after the series ends', () => {
 });
 
 test('keeps the bike upright while the rider is not riding', () => {
-  const window = buildTwoSampleWindow({
+  const seriesWindow = buildTwoSampleWindow({
     flags: [SERIES_FLAGS.NOT_RIDING, SERIES_FLAGS.NOT_RIDING],
   });
 
-  expect(getFrame(window, 1050).leanDeg).toBe(0);
+  expect(getFrame(seriesWindow, 1050).leanDeg).toBe(0);
 });
 
 test('lights the brake light in a braking zone', () => {
@@ -40,7 +40,7 @@ test('lights the brake light in a braking zone', () => {
 });
 
 test('moves the marker across the 180th meridian the short way', () => {
-  const window = buildTwoSampleWindow({ lon: [179.9999, -179.9997] });
+  const seriesWindow = buildTwoSampleWindow({ lon: [179.9999, -179.9997] });
 
-  expect(getFrame(window, 1050).position.lon).toBeCloseTo(-179.9999, 6);
+  expect(getFrame(seriesWindow, 1050).position.lon).toBeCloseTo(-179.9999, 6);
 });

@@ -29,24 +29,24 @@ export function usePlayback(rideId, { startT, endT }) {
   const windowRange = useMemo(() => getWindowRange(windowIndex), [windowIndex]);
   const series = useRideSeries(rideId, windowRange);
   const timeMs = useSharedValue(startT);
-  const window = useSharedValue(null);
+  const seriesWindow = useSharedValue(null);
   const frame = useSharedValue(EMPTY_FRAME);
 
   useEffect(() => {
     if (series.data?.length > 0) {
-      window.value = buildWindow(series.data, windowRange);
+      seriesWindow.value = buildWindow(series.data, windowRange);
     }
-  }, [series.data, windowRange, window]);
+  }, [series.data, windowRange, seriesWindow]);
 
   const advanceTime = useCallback(
     ({ timeSincePreviousFrame }) => {
       'worklet';
-      if (isInWindow(window.value, timeMs.value)) {
+      if (isInWindow(seriesWindow.value, timeMs.value)) {
         const stepMs = rate * Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_INTERVAL_MS);
         timeMs.value = Math.min(endT, timeMs.value + stepMs);
       }
     },
-    [rate, endT, timeMs, window],
+    [rate, endT, timeMs, seriesWindow],
   );
   const frameCallback = useFrameCallback(advanceTime, false);
   useEffect(
@@ -65,16 +65,17 @@ export function usePlayback(rideId, { startT, endT }) {
         scheduleOnRN(setIsPlaying, false);
       }
     },
-    [endT],
   );
   useAnimatedReaction(
-    () => (isInWindow(window.value, timeMs.value) ? getFrame(window.value, timeMs.value) : null),
+    () =>
+      isInWindow(seriesWindow.value, timeMs.value)
+        ? getFrame(seriesWindow.value, timeMs.value)
+        : null,
     currentFrame => {
       if (currentFrame) {
         frame.value = currentFrame;
       }
     },
-    [],
   );
 
   function seekTo(targetMs) {
