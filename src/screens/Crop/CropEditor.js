@@ -22,7 +22,7 @@ export function CropEditor({ ride, overview, series, outcome, onSubmit }) {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatLength } = useFormatter();
   // Whole seconds, so that a slider can return to either bound exactly.
-  const bounds = {
+  const bounds = ride.crop ?? {
     startT: Math.floor(overview.ride.startT / 1000) * 1000,
     endT: Math.ceil(overview.ride.endT / 1000) * 1000,
   };
