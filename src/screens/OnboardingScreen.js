@@ -1,26 +1,20 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
-import { useLayoutSize } from '../components/useLayoutSize';
 import { useServices } from '../data/ServicesContext';
 import { changeSettings, useSettings } from '../data/settings';
 import { StepContent } from './Onboarding/StepContent';
 import { StepIndicator } from './Onboarding/StepIndicator';
 import { getSteps } from './Onboarding/steps';
 
-// Below this, the drawing would push the safety notice out of view.
-const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
-
 export function OnboardingScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { permissions } = useServices();
   const { safetyAcknowledged } = useSettings();
-  const [size, handleLayout] = useLayoutSize();
   const [stepIndex, setStepIndex] = useState(safetyAcknowledged ? 1 : 0);
   const [needsNotifications, setNeedsNotifications] = useState(false);
   const [status, setStatus] = useState('idle');
@@ -34,7 +28,6 @@ export function OnboardingScreen() {
 
   const steps = getSteps({ needsNotifications });
   const step = steps[stepIndex];
-  const isShort = size !== null && size.height < MIN_HEIGHT_FOR_ILLUSTRATION;
 
   // A refusal does not hold up onboarding: the mount check asks again before a ride.
   async function handleContinue() {
@@ -64,13 +57,9 @@ export function OnboardingScreen() {
   );
 
   return (
-    <View style={styles.screen} onLayout={handleLayout}>
-      <Screen key={step.key} footer={footer}>
-        <StepIndicator stepIndex={stepIndex} stepCount={steps.length} />
-        <StepContent step={step} hasIllustration={!isShort || stepIndex > 0} />
-      </Screen>
-    </View>
+    <Screen key={step.key} footer={footer}>
+      <StepIndicator stepIndex={stepIndex} stepCount={steps.length} />
+      <StepContent step={step} />
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });

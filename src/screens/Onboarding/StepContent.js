@@ -5,14 +5,14 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { RoadIllustration } from '../../components/RoadIllustration';
 
-export function StepContent({ step, hasIllustration = true }) {
+export function StepContent({ step }) {
   const { t } = useTranslation();
   const keyPrefix = `recording.onboarding.${step.key}`;
 
   return (
     <>
       <View style={styles.hero}>
-        {hasIllustration && <RoadIllustration icon={step.icon} />}
+        <RoadIllustration icon={step.icon} />
         <View style={styles.text}>
           <AppText role="heading" variant="title" style={styles.centered}>
             {t(`${keyPrefix}.title`)}
