@@ -123,6 +123,17 @@ describe('the editor', () => {
     expect(screen.getByDisplayValue('Flat')).toBeOnTheScreen();
   });
 
+  it('discards changes once the rider confirms', async () => {
+    const services = await openHomeZone();
+    enterName('Flat');
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    expect(screen.queryByLabelText('Name')).toBeNull();
+    expect(await readZones(services)).toMatchObject([{ name: 'Home' }]);
+  });
+
   it('keeps the changes when the save fails', async () => {
     const services = await openHomeZone();
     services.keyValueStore.setItem = () => Promise.reject(new Error('disk full'));

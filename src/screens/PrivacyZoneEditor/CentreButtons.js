@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ListGroup } from '../../components/ListGroup';
@@ -37,6 +38,7 @@ export function CentreButtons({ onSelect }) {
           isCompact
           variant="secondary"
           icon={LocateFixed}
+          style={styles.button}
           label={t('sharing.editor.myPosition')}
           isLoading={status === 'locating'}
           onPress={requestPosition}
@@ -46,6 +48,7 @@ export function CentreButtons({ onSelect }) {
             isCompact
             variant="secondary"
             icon={Flag}
+            style={styles.button}
             label={t('sharing.editor.rideStart')}
             onPress={() => setIsRideListOpen(true)}
           />
@@ -88,3 +91,5 @@ export function CentreButtons({ onSelect }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { paddingHorizontal: 8 } });
