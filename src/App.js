@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { createAppStore } from './data/createAppStore';
+import { clearCaches, createAppStore } from './data/createAppStore';
 import { LiveUpdates } from './data/LiveUpdates';
 import { ServicesContext } from './data/ServicesContext';
 import { i18n } from './i18n/i18n';
@@ -22,6 +22,9 @@ export function App({ services, initialState }) {
 
 export function AppProviders({ services, children }) {
   const [store] = useState(() => createAppStore(services));
+  // On Android the process outlives its Activity while a ride records.
+  useEffect(() => () => clearCaches(store), [store]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -26,3 +26,9 @@ export function createAppStore(services) {
       }).concat(localApi.middleware, serverApi.middleware),
   });
 }
+
+/** Drops the cached queries, and with them the timers that would keep the store in memory. */
+export function clearCaches(store) {
+  store.dispatch(localApi.util.resetApiState());
+  store.dispatch(serverApi.util.resetApiState());
+}

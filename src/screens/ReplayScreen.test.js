@@ -41,10 +41,8 @@ test('plays on from a scrubbed position in another window', async () => {
   await renderReplay();
 
   fireEvent(screen.getByLabelText('Position in the replay'), 'valueChange', 300000);
-  await advanceTime(100);
-  await advanceTime(2400);
 
-  expect(screen.getByText('5:02')).toBeOnTheScreen();
+  expect(await screen.findByText('5:02')).toBeOnTheScreen();
 });
 
 test('stops at the end of a single corner', async () => {
