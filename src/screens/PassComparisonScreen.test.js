@@ -12,7 +12,7 @@ const renderComparison = async (passes, settings) =>
   renderSegmentScreen('PassComparison', await createServicesWithPasses(passes), settings);
 
 async function chooseSecondPass(name) {
-  await pressButton(/^Change pass B/);
+  await pressButton(/^Pass B/);
   await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
 }
 
@@ -20,7 +20,7 @@ test('compares the latest pass with the best one, in metres of road', async () =
   await renderComparison(PASSES);
 
   expect(await screen.findByText('12 m later')).toBeOnTheScreen();
-  expect(screen.getByText('About the same')).toBeOnTheScreen();
+  expect(screen.getByText('Same spot')).toBeOnTheScreen();
   expect(screen.getByText('7 m earlier')).toBeOnTheScreen();
 });
 

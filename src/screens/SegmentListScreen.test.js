@@ -36,7 +36,7 @@ test('invites a rider without rides to record one', async () => {
 test('opens on the corners ridden twice or more', async () => {
   await openCornersTab(PASSES);
 
-  const name = 'Right bend · Lake loop, km 12.4. 2 passes. Best lean 34°, best apex speed 72 km/h.';
+  const name = /^Right bend.*Lake loop, km\s12\.4.*2 passes.*34°.*72\skm\/h$/;
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   expect(screen.queryByText('Left hairpin')).toBeNull();
 });

@@ -6,6 +6,7 @@ import { ErrorState } from '../components/ErrorState';
 import { LoadingState } from '../components/LoadingState';
 import { RideMap } from '../components/RideMap';
 import { Screen } from '../components/Screen';
+import { useRideOverview } from '../data/rideAnalysis';
 import { getLocalOffset } from '../geo/geodesy';
 import { createProjection } from '../geo/viewport';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '../theme/dimensions';
@@ -13,7 +14,7 @@ import { getKindName } from './SegmentList/describeSegment';
 import { SegmentRow } from './SegmentList/SegmentRow';
 import {
   buildSegmentTrack,
-  getSegmentColor,
+  listLatestRideSegments,
   getSegmentPosition,
   MAX_DRAWN_SEGMENT_COUNT,
 } from './SegmentList/segmentTracks';
@@ -32,10 +33,10 @@ export function SegmentMapScreen({ route }) {
       </Screen>
     );
   }
-  return <SegmentMap segments={segments} />;
+  return <SegmentMap segments={segments} hasQuery={route.params.query.trim() !== ''} />;
 }
 
-function SegmentMap({ segments }) {
+function SegmentMap({ segments, hasQuery }) {
   const { t } = useTranslation();
   const [focus, setFocus] = useState(() => segments[0] && getSegmentPosition(segments[0]));
   const [selectedId, setSelectedId] = useState(null);
@@ -44,12 +45,30 @@ function SegmentMap({ segments }) {
     [segments, focus],
   );
   // Framed once: a new list would reset the view that the rider chose.
-  const [fitPositions] = useState(() => drawnSegments.map(getSegmentPosition));
+  const [fitPositions] = useState(() =>
+    (hasQuery ? drawnSegments : listLatestRideSegments(segments)).flatMap(
+      segment => buildSegmentTrack(segment).points,
+    ),
+  );
   const selectedSegment = segments.find(({ id }) => id === selectedId);
-  const tracks = useMemo(() => drawnSegments.map(buildSegmentTrack), [drawnSegments]);
+  const { data: overview } = useRideOverview((selectedSegment ?? segments[0])?.latestRideId);
+  const tracks = useMemo(
+    () => [
+      ...(overview?.track ?? []).map(points => ({ points, isMuted: true })),
+      ...drawnSegments.map(buildSegmentTrack),
+    ],
+    [overview, drawnSegments],
+  );
   const markers = useMemo(
-    () => buildMarkers(drawnSegments, selectedSegment),
-    [drawnSegments, selectedSegment],
+    () =>
+      selectedSegment && [
+        {
+          id: selectedSegment.id,
+          ...getSegmentPosition(selectedSegment),
+          label: getKindName(selectedSegment),
+        },
+      ],
+    [selectedSegment],
   );
   const isLimited = drawnSegments.length < segments.length;
   const cornerCount = t('segments.cornerCount', { count: segments.length });
@@ -83,6 +102,7 @@ function SegmentMap({ segments }) {
       <RideMap
         isInteractive
         hasLegend
+        trackWidth={5}
         tracks={tracks}
         markers={markers}
         fitPositions={fitPositions}
@@ -110,22 +130,6 @@ function isUnderFinger(segment, position, viewport) {
   const marker = projectPosition(getSegmentPosition(segment));
   const touch = projectPosition(position);
   return Math.hypot(marker.x - touch.x, marker.y - touch.y) <= TOUCH_TARGET_SIZE;
-}
-
-/** The selected segment comes last, so that it is drawn on top. */
-function buildMarkers(segments, selectedSegment) {
-  const markers = segments
-    .filter(segment => segment !== selectedSegment)
-    .map(segment => ({
-      id: segment.id,
-      ...getSegmentPosition(segment),
-      color: getSegmentColor(segment),
-    }));
-  if (!selectedSegment) {
-    return markers;
-  }
-  const label = getKindName(selectedSegment);
-  return [...markers, { id: selectedSegment.id, ...getSegmentPosition(selectedSegment), label }];
 }
 
 const styles = StyleSheet.create({

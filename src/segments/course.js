@@ -14,6 +14,7 @@ const MAX_LOCAL_HEADING_DIFFERENCE_DEG = 45;
  * @property {number} heading At the start, in degrees clockwise from north.
  * @property {number} lengthM
  * @property {{lat: number, lon: number}[]} positions Evenly spaced by distance.
+ * @property {number} [apexDistanceM] From the start. Absent from a stored course.
  */
 
 /** @returns {Course|null} Null when the corner's position is unknown or inside a GNSS gap. */
@@ -26,7 +27,13 @@ export function getCornerCourse(corner) {
     heading: corner.startHeadingDeg,
     lengthM: corner.lengthM,
     positions: corner.path.map(([lat, lon]) => ({ lat, lon })),
+    apexDistanceM: estimateApexDistanceM(corner),
   };
+}
+
+/** Assumes that speed changes evenly from the entry to the apex. */
+function estimateApexDistanceM({ startT, apexT, entrySpeed, apexSpeed, lengthM }) {
+  return Math.min(lengthM, ((entrySpeed + apexSpeed) / 2) * ((apexT - startT) / 1000));
 }
 
 /** The stored form of a course. Segments and segment names carry these fields. */

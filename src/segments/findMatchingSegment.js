@@ -7,8 +7,10 @@ const MIN_COVERAGE = 0.5;
 
 /**
  * Finds the segment that a corner belongs to. Both must bend the same way, and either start within
- * 25 m and 30° of each other or cover the same stretch of road. Among several matches, one by start
- * outranks one by stretch, and then the nearest start wins.
+ * 25 m and 30° of each other or cover the same stretch of road.
+ * A corner can match several, as when it spans two bends that another pass took separately. The
+ * segment that holds its apex then wins, since its lean and apex speed were measured there; next a
+ * match by start, and last the nearest start.
  * @param {import('./course').Course} course
  * @param {object[]} segments Anything that carries the fields of `encodeCourse`.
  * @returns {object|null} An element of `segments`.
@@ -17,7 +19,12 @@ export function findMatchingSegment(course, segments) {
   const matches = findNearbySegments(course, segments)
     .map(segment => describeMatch(course, segment))
     .filter(match => match !== null)
-    .sort((a, b) => b.isSameStart - a.isSameStart || a.startDistanceM - b.startDistanceM);
+    .sort(
+      (a, b) =>
+        b.holdsApex - a.holdsApex ||
+        b.isSameStart - a.isSameStart ||
+        a.startDistanceM - b.startDistanceM,
+    );
   return matches[0]?.segment ?? null;
 }
 
@@ -46,6 +53,11 @@ function describeMatch(course, segment) {
   const reference = decodeCourse(segment);
   const startDistanceM = getDistanceM(course.positions[0], reference.positions[0]);
   const isSameStart = hasSameStart(course, reference);
-  const isMatch = isSameStart || alignCourses(course, reference).coverage >= MIN_COVERAGE;
-  return isMatch ? { segment, isSameStart, startDistanceM } : null;
+  const { coverage, offsetM } = alignCourses(course, reference);
+  if (!isSameStart && coverage < MIN_COVERAGE) {
+    return null;
+  }
+  const apexM = (offsetM ?? 0) + course.apexDistanceM;
+  const holdsApex = apexM >= 0 && apexM <= reference.lengthM;
+  return { segment, holdsApex, isSameStart, startDistanceM };
 }

@@ -53,6 +53,13 @@ test('chooses the segment whose start is nearest', () => {
   expect(findMatchingSegment(buildCourse(), [farSegment, nearSegment])).toBe(nearSegment);
 });
 
+test('chooses the segment that holds the apex of a corner that spans two', () => {
+  const entrySegment = buildSegment({ endM: 30 });
+  const apexSegment = buildSegment({ startM: 45 });
+
+  expect(findMatchingSegment(buildCourse(), [entrySegment, apexSegment])).toBe(apexSegment);
+});
+
 test('matches a corner that crosses the antimeridian', () => {
   const bend = buildBend({ origin: { lat: -16.8, lon: 179.9996 } });
   const segment = buildSegment({ bend });

@@ -17,11 +17,7 @@ export function PassSelector({ letter, pass, onPress }) {
   const date = formatPassDate(pass, formatter);
 
   return (
-    <Card
-      accessibilityLabel={t('segments.comparison.change', { letter, rideName, date })}
-      onPress={onPress}
-      style={styles.card}
-    >
+    <Card accessibilityHint={t('segments.comparison.change')} onPress={onPress} style={styles.card}>
       <View style={styles.titleRow}>
         <AppText variant="overline" tone="accentText">
           {t('segments.comparison.passName', { letter })}

@@ -26,21 +26,14 @@ export function PassRow({ pass, bests, onOpen, onOpenOptions }) {
   const formatter = useFormatter();
   const rideName = getRideName(pass.rideName);
   const date = formatPassDate(pass, formatter);
-  const tags = listTags(pass, bests).map(tag => ({
-    ...tag,
-    text: t(`segments.detail.tags.${tag.key}`),
-  }));
-  const label = t('segments.detail.passLabel', {
-    rideName,
-    date,
-    lean: formatter.formatAngle(pass.maxLeanDeg),
-    speed: formatter.formatSpeed(pass.apexSpeed).text,
-    tags: tags.map(tag => tag.text).join(', '),
-  });
 
   return (
     <Card style={styles.card}>
-      <Touchable accessibilityLabel={label} onPress={() => onOpen(pass)} style={styles.summary}>
+      <Touchable
+        accessibilityHint={t('segments.detail.passHint')}
+        onPress={() => onOpen(pass)}
+        style={styles.summary}
+      >
         <View style={styles.text}>
           <AppText variant="strongBody" numberOfLines={1}>
             {rideName}
@@ -49,9 +42,9 @@ export function PassRow({ pass, bests, onOpen, onOpenOptions }) {
             {date}
           </AppText>
           <View style={styles.tags}>
-            {tags.map(({ key, tone, text }) => (
+            {listTags(pass, bests).map(({ key, tone }) => (
               <AppText key={key} variant="strongLabel" tone={tone}>
-                {text}
+                {t(`segments.detail.tags.${key}`)}
               </AppText>
             ))}
           </View>

@@ -11,7 +11,7 @@ import { darkColors } from '../../theme/colors';
 import { radii } from '../../theme/dimensions';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { getRideName } from './describeSegment';
-import { buildSegmentTrack, MAX_DRAWN_SEGMENT_COUNT } from './segmentTracks';
+import { buildSegmentTrack, listLatestRideSegments } from './segmentTracks';
 
 const MAP_PADDING = { top: 24, right: 36, bottom: 36, left: 36 };
 
@@ -22,12 +22,8 @@ export function LatestRoadCard({ segments, onPress }) {
   const { latestRideId, latestRideName, latestRideStartedAt } = segments[0];
   const { data: roadSections } = useRideThumbnail(latestRideId);
   const cornerTracks = useMemo(
-    () =>
-      segments
-        .slice(0, MAX_DRAWN_SEGMENT_COUNT)
-        .filter(segment => segment.latestRideId === latestRideId)
-        .map(buildSegmentTrack),
-    [segments, latestRideId],
+    () => listLatestRideSegments(segments).map(buildSegmentTrack),
+    [segments],
   );
   const tracks = useMemo(
     () => [...(roadSections ?? []).map(points => ({ points, isMuted: true })), ...cornerTracks],
@@ -48,13 +44,13 @@ export function LatestRoadCard({ segments, onPress }) {
           style={styles.map}
         />
         <Touchable
-          accessibilityLabel={t('segments.list.openMap')}
+          accessibilityHint={t('segments.list.openMap')}
           onPress={onPress}
           style={styles.caption}
         >
           <View style={styles.text}>
             <AppText variant="label" tone="secondaryText">
-              {t('segments.list.lastRidden', { date: formatDate(latestRideStartedAt, 'long') })}
+              {t('segments.list.lastRidden', { date: formatDate(latestRideStartedAt, 'full') })}
             </AppText>
             <AppText variant="heading" numberOfLines={1}>
               {getRideName(latestRideName)}

@@ -16,19 +16,12 @@ export function SegmentRow({ segment, style }) {
   const formatter = useFormatter();
   const tracks = useMemo(() => [buildSegmentTrack(segment)], [segment]);
   const { bestLeanDeg, bestApexSpeed } = segment;
-  const { title, subtitle, fullName } = describeSegment(segment, formatter);
+  const { title, subtitle } = describeSegment(segment, formatter);
   const passCount = t('segments.passCount', { count: segment.passCount });
-  const label = t('segments.list.rowLabel', {
-    name: fullName,
-    passCount,
-    lean: bestLeanDeg === null ? t('segments.unmeasured') : formatter.formatAngle(bestLeanDeg),
-    speed:
-      bestApexSpeed === null ? t('segments.unmeasured') : formatter.formatSpeed(bestApexSpeed).text,
-  });
 
   return (
     <Card
-      accessibilityLabel={label}
+      accessibilityHint={t('segments.list.rowHint')}
       onPress={() => navigation.navigate('SegmentDetail', { segmentId: segment.id })}
       style={[styles.row, style]}
     >

@@ -4,11 +4,16 @@ import { getLeanColor } from '../../theme/colors';
 /** Nine points a corner, which keeps a map under 2,000 points. */
 export const MAX_DRAWN_SEGMENT_COUNT = 200;
 
-export const getSegmentColor = segment => getLeanColor(segment.bestLeanDeg ?? 0);
-
 export const getSegmentPosition = segment => ({ lat: segment.centreLat, lon: segment.centreLon });
 
 /** A segment's shape as a RideMap track, in the colour of its best lean. */
 export function buildSegmentTrack(segment) {
-  return { points: decodeCourse(segment).positions, color: getSegmentColor(segment) };
+  return { points: decodeCourse(segment).positions, color: getLeanColor(segment.bestLeanDeg ?? 0) };
+}
+
+/** The leading segments of a search result, which the same, latest ride went through. */
+export function listLatestRideSegments(segments) {
+  return segments
+    .slice(0, MAX_DRAWN_SEGMENT_COUNT)
+    .filter(segment => segment.latestRideId === segments[0].latestRideId);
 }
