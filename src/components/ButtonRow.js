@@ -1,18 +1,18 @@
-import { Children } from 'react';
+import { Children, cloneElement } from 'react';
 import { View } from 'react-native';
 import { createStyleHook } from '../theme/createStyleHook';
 
-/** Lays its buttons side by side at equal widths. */
+/** Lays its buttons side by side at equal sizes. */
 export function ButtonRow({ children }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {Children.map(children, child => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, child => child && cloneElement(child, { style: styles.button }))}
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.cardGap },
-  cell: { flex: 1 },
+  button: { flex: 1 },
 }));

@@ -55,13 +55,17 @@ export function usePlayback(rideId, { startT, endT }) {
   );
 
   useAnimatedReaction(
-    () => timeMs.value,
-    (currentMs, previousMs) => {
-      const currentIndex = Math.floor(currentMs / WINDOW_STEP_MS);
-      if (previousMs !== null && currentIndex !== Math.floor(previousMs / WINDOW_STEP_MS)) {
+    () => Math.floor(timeMs.value / WINDOW_STEP_MS),
+    (currentIndex, previousIndex) => {
+      if (currentIndex !== previousIndex) {
         scheduleOnRN(setWindowIndex, currentIndex);
       }
-      if (currentMs >= endT) {
+    },
+  );
+  useAnimatedReaction(
+    () => timeMs.value >= endT,
+    hasEnded => {
+      if (hasEnded) {
         scheduleOnRN(setIsPlaying, false);
       }
     },
