@@ -40,11 +40,23 @@ export function CropEditor({ ride, overview, series, outcome, onSubmit }) {
 
   const handleChange = (edge, edgeT) =>
     setSelection(current => moveEdge(current, edge, edgeT, bounds));
-  const sliderProps = { startedAt: ride.startedAt, bounds, selection, onChange: handleChange };
+  const sliderProps = { bounds, selection, onChange: handleChange };
+
+  // One line of text serves all three messages, so that the sliders never move during a drag.
+  const showsLimits = isTooShort || outcome === 'too_short';
+  const hintKey = ride.crop ? 'croppedHint' : 'hint';
 
   const footer = (
     <>
       {outcome === 'failed' && <Notice kind="error" message={t('backup.crop.failed')} />}
+      <AppText
+        variant="label"
+        tone={showsLimits ? 'warning' : 'secondaryText'}
+        aria-live="polite"
+        style={styles.hint}
+      >
+        {t(`backup.crop.${showsLimits ? 'tooShort' : hintKey}`, limits)}
+      </AppText>
       <ButtonRow>
         {ride.crop && (
           <Button
@@ -63,9 +75,6 @@ export function CropEditor({ ride, overview, series, outcome, onSubmit }) {
       </ButtonRow>
     </>
   );
-  // One line of text serves all three messages, so that the sliders never move during a drag.
-  const showsLimits = isTooShort || outcome === 'too_short';
-  const hintKey = ride.crop ? 'croppedHint' : 'hint';
 
   return (
     <Screen title={t('backup.crop.title')} subtitle={ride.name} footer={footer}>
@@ -85,20 +94,12 @@ export function CropEditor({ ride, overview, series, outcome, onSubmit }) {
         <EdgeSlider edge="startT" {...sliderProps} />
         <EdgeSlider edge="endT" {...sliderProps} />
       </Card>
-      <AppText
-        variant="label"
-        tone={showsLimits ? 'warning' : 'secondaryText'}
-        aria-live="polite"
-        style={styles.hint}
-      >
-        {t(`backup.crop.${showsLimits ? 'tooShort' : hintKey}`, limits)}
-      </AppText>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   totals: { paddingHorizontal: 8, paddingVertical: 4 },
-  controls: { gap: 8, paddingBottom: 6 },
+  controls: { gap: 6, paddingTop: 12, paddingBottom: 2 },
   hint: { textAlign: 'center' },
 });

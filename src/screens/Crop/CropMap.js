@@ -5,6 +5,8 @@ import { RideMap } from '../../components/RideMap';
 import { radii } from '../../theme/dimensions';
 import { getPositionAt, splitTrack } from './cropSelection';
 
+const PADDING = { top: 24, right: 32, bottom: 32, left: 32 };
+
 export function CropMap({ track, series, selection }) {
   const { t } = useTranslation();
   // The map may lag behind a slider, so that redrawing a long track never stalls the drag.
@@ -29,6 +31,7 @@ export function CropMap({ track, series, selection }) {
       tracks={tracks}
       markers={markers}
       fitPositions={fitPositions}
+      padding={PADDING}
       accessibilityLabel={t('backup.crop.map')}
       style={styles.map}
     />
@@ -36,5 +39,5 @@ export function CropMap({ track, series, selection }) {
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: 170, borderRadius: radii.hero },
+  map: { flexGrow: 1, minHeight: 140, borderRadius: radii.hero },
 });

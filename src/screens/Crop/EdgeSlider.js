@@ -11,10 +11,10 @@ import { useTheme } from '../../theme/ThemeProvider';
 const NUDGE_MS = 5000;
 
 /** Sets one edge ('startT' or 'endT') of the selection. */
-export function EdgeSlider({ edge, startedAt, bounds, selection, onChange }) {
+export function EdgeSlider({ edge, bounds, selection, onChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatClock, formatDate } = useFormatter();
+  const { formatClock } = useFormatter();
   const edgeT = selection[edge];
   const isStart = edge === 'startT';
 
@@ -29,10 +29,7 @@ export function EdgeSlider({ edge, startedAt, bounds, selection, onChange }) {
       <View style={styles.slider}>
         <LabeledSlider
           label={t(isStart ? 'backup.crop.start' : 'backup.crop.end')}
-          valueText={t('backup.crop.position', {
-            elapsed: formatClock(edgeT / 1000),
-            time: formatDate(startedAt + edgeT, 'time'),
-          })}
+          valueText={formatClock(edgeT / 1000)}
           minimumValue={bounds.startT / 1000}
           maximumValue={bounds.endT / 1000}
           step={1}
