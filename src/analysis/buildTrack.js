@@ -2,7 +2,9 @@ import { getLocalOffset } from '../geo/geodesy';
 import { findMaxIndex, findRanges } from './math/ranges';
 import { NO_RIDING_LEAN_MASK, SERIES_FLAGS } from './seriesFlags';
 
-const CANDIDATES_PER_POINT = 2;
+const { GPS_GAP } = SERIES_FLAGS;
+
+const CANDIDATES_PER_POINT = 1.5;
 /** Exchange rate between the two errors that simplification minimises. */
 const METERS_PER_LEAN_DEGREE = 0.5;
 
@@ -15,7 +17,7 @@ const METERS_PER_LEAN_DEGREE = 0.5;
  */
 export function buildTrack(series, maxPointCount) {
   const { flags } = series;
-  const ranges = findRanges(series.length, index => !(flags[index] & SERIES_FLAGS.GPS_GAP))
+  const ranges = findRanges(series.length, index => !(flags[index] & GPS_GAP))
     .filter(range => range.end - range.start > 1)
     .sort((first, second) => second.end - second.start - (first.end - first.start))
     .slice(0, Math.max(1, Math.floor(maxPointCount / 4)))
@@ -43,15 +45,16 @@ export function buildTrack(series, maxPointCount) {
 /** Both ends of `range`, and the sample of greatest lean in each `stride` samples between them. */
 function selectCandidates(series, range, stride) {
   const { lat, lon, leanDeg, flags } = series;
+  const excludedFlags = NO_RIDING_LEAN_MASK;
   const indexes = [range.start];
   for (let start = range.start + 1; start < range.end - 1; start += stride) {
     const end = Math.min(start + stride, range.end - 1);
     let peakIndex = start;
-    let peakDeg = 0;
+    let peakSquared = 0;
     for (let index = start; index < end; index++) {
-      const magnitudeDeg = Math.abs(leanDeg[index]);
-      if (magnitudeDeg > peakDeg && !(flags[index] & NO_RIDING_LEAN_MASK)) {
-        peakDeg = magnitudeDeg;
+      const lean = leanDeg[index];
+      if (lean * lean > peakSquared && !(flags[index] & excludedFlags)) {
+        peakSquared = lean * lean;
         peakIndex = index;
       }
     }
@@ -62,7 +65,7 @@ function selectCandidates(series, range, stride) {
   const origin = { lat: lat[range.start], lon: lon[range.start] };
   return indexes.map(index => {
     const { eastM, northM } = getLocalOffset(origin, { lat: lat[index], lon: lon[index] });
-    const ridingLeanDeg = flags[index] & NO_RIDING_LEAN_MASK ? 0 : leanDeg[index];
+    const ridingLeanDeg = flags[index] & excludedFlags ? 0 : leanDeg[index];
     return { index, eastM, northM, leanDeg: ridingLeanDeg, errorM: Infinity };
   });
 }

@@ -5,44 +5,35 @@ import { clamp } from '../math/statistics';
 import { MIN_RIDING_SPEED_MPS } from '../thresholds';
 
 // Columns of the regression, and the prior mean and standard deviation of each coefficient.
-const [OFFSET, IMBALANCE, STEERING, ROLL_LEVER, YAW_LEVER, LATERAL_FORCE] = [0, 1, 2, 3, 4, 5];
-const PRIOR_MEANS = [0, -0.1, 0, -0.9, 0.5];
-const PRIOR_DEVIATIONS = [0.1, 0.5, 2, 0.5, 0.7];
-const MAX_FIT_BLOCK_COUNT = 1500;
+const [OFFSET, IMBALANCE, STEERING, ROLL_LEVER, YAW_LEVER, ROLL_LAG] = [0, 1, 2, 3, 4, 5];
+const LATERAL_FORCE = 6;
+const PRIOR_MEANS = [0, -0.1, 0, -0.6, 0.7, 0];
+const PRIOR_DEVIATIONS = [0.1, 0.5, 0.4, 0.5, 0.7, 1.5];
+const MAX_FIT_BLOCK_COUNT = 900;
 /** A car's imbalance is 1: all of its centripetal force is lateral. */
 const MAX_TWO_WHEELER_IMBALANCE = 0.4;
 
-/** wheelbase·tan(rake) of road bikes: the roll of a steered phone per unit of path curvature. */
-const HANDLEBAR_ROLL_M = 0.65;
-const HANDLEBAR_ROLL_DEVIATION_M = 0.15;
-/** Body position persists through a corner, so consecutive residuals are correlated. */
-const CORRELATION_FACTOR = 4;
-
 // How far a balanced bike departs from the model: in wind, with body position, and briefly.
-const WIND_DEVIATION_MPS2 = 0.08;
+const WIND_DEVIATION_MPS2 = 0.05;
 const WIND_RADIUS_BLOCKS = 5;
-const BODY_DEVIATION = 0.04;
+const BODY_DEVIATION = 0.03;
 const BODY_RADIUS_BLOCKS = 2;
 const TRANSIENT_VARIANCE = 0.1 ** 2;
 /** A residual beyond this many standard deviations means that the bike is not balanced. */
-const MAX_RESIDUAL_Z_SCORE = 6;
+const MAX_RESIDUAL_Z_SCORE = 10;
 
 /**
  * A two-wheeler balances, so its lateral force is small and predictable: a share of the centripetal
- * acceleration (tire width, body position), a steering term, and the phone's lever arm. This fits
+ * acceleration (tire width, body position), a steering term, the phone's lever arm, and a delay between
+ * leaning and turning. This fits
  * that model and shrinks `motion.force.y` towards it, in place, by as much as vibration warrants.
- *
- * @returns {{steeringRollM: number}} Roll of the phone against the chassis per unit of ωz/v; 0 on a
- *   frame mount.
  */
 export function applyBalanceModel(motion) {
   const rows = motion.blocks.map((_, index) => buildRow(motion, index));
-  const { coefficients, steeringVariance } = fitModel(motion.blocks, rows);
-  if (coefficients[IMBALANCE] > MAX_TWO_WHEELER_IMBALANCE) {
-    return { steeringRollM: 0 };
+  const coefficients = fitModel(motion.blocks, rows);
+  if (coefficients[IMBALANCE] < MAX_TWO_WHEELER_IMBALANCE) {
+    shrinkLateralForce(motion, rows, coefficients);
   }
-  shrinkLateralForce(motion, rows, coefficients);
-  return { steeringRollM: inferSteeringRoll(coefficients[STEERING], steeringVariance) };
 }
 
 /** One block's regressors and its lateral force, or null when the bike is not ridden. */
@@ -53,12 +44,14 @@ function buildRow({ blocks, rate, length }, index) {
   if (!isMeasured || source.speedMps < MIN_RIDING_SPEED_MPS || start === 0 || end >= length) {
     return null;
   }
+  const turnRate = meanRate.z * getLoadFactor(meanRate);
   return [
     1,
-    source.speedMps * meanRate.z * getLoadFactor(meanRate),
-    (-GRAVITY_MPS2 * meanRate.z * getLoadFactor(meanRate)) / source.speedMps,
+    source.speedMps * turnRate,
+    (-GRAVITY_MPS2 * turnRate) / source.speedMps,
     (rate.x[end] + rate.x[end - 1] - rate.x[start] - rate.x[start - 1]) / 2,
     (rate.z[end] + rate.z[end - 1] - rate.z[start] - rate.z[start - 1]) / 2,
+    meanRate.x,
     force.y,
   ];
 }
@@ -80,7 +73,6 @@ function getResidual(row, coefficients) {
 function fitModel(blocks, rows) {
   const moments = createMoments(LATERAL_FORCE + 1);
   const stride = Math.ceil(rows.length / MAX_FIT_BLOCK_COUNT);
-  let rowCount = 0;
   for (let index = 0; index < rows.length; index += stride) {
     const row = rows[index];
     const { source, lateralNoise } = blocks[index];
@@ -91,32 +83,13 @@ function fitModel(blocks, rows) {
         [...row.slice(0, LATERAL_FORCE), getResidual(row, PRIOR_MEANS)],
         1 / variance,
       );
-      rowCount++;
     }
   }
   const matrix = solveRegression(
     moments,
     PRIOR_DEVIATIONS.map(deviation => deviation ** -2),
   );
-  const misfit = rowCount > 10 ? matrix[LATERAL_FORCE][LATERAL_FORCE] / rowCount : 1;
-  return {
-    coefficients: PRIOR_MEANS.map((mean, column) => mean + matrix[column][LATERAL_FORCE]),
-    steeringVariance: -matrix[STEERING][STEERING] * CORRELATION_FACTOR * Math.max(misfit, 0.1),
-  };
-}
-
-/** Posterior mean over two equally likely mounts: on the frame (0) and on the handlebar. */
-function inferSteeringRoll(estimateM, variance) {
-  const frameVariance = variance + 0.05 ** 2;
-  const handlebarVariance = variance + HANDLEBAR_ROLL_DEVIATION_M ** 2;
-  const logOdds =
-    (estimateM ** 2 / frameVariance -
-      (estimateM - HANDLEBAR_ROLL_M) ** 2 / handlebarVariance +
-      Math.log(frameVariance / handlebarVariance)) /
-    2;
-  const gain = HANDLEBAR_ROLL_DEVIATION_M ** 2 / handlebarVariance;
-  const handlebarRollM = HANDLEBAR_ROLL_M + gain * (estimateM - HANDLEBAR_ROLL_M);
-  return clamp(handlebarRollM, 0, 1) / (1 + Math.exp(-logOdds));
+  return PRIOR_MEANS.map((mean, column) => mean + matrix[column][LATERAL_FORCE]);
 }
 
 function shrinkLateralForce(motion, rows, coefficients) {
@@ -149,7 +122,7 @@ function shrinkLateralForce(motion, rows, coefficients) {
       const offset = coefficients[OFFSET] + winds[index];
       blendBins(motion, index, { offset, yawGain, coefficients, measuredShare });
       const modelVariance = TRANSIENT_VARIANCE + (BODY_DEVIATION * turns[index]) ** 2;
-      block.lateralNoise = Math.min(block.lateralNoise, 2 * modelVariance);
+      block.lateralNoise = Math.min(block.lateralNoise, modelVariance);
     }
   });
 }
@@ -166,6 +139,7 @@ function fitLocally(values, regressors, weights, priorDeviation, radius) {
 function blendBins({ force, rate }, blockIndex, { offset, yawGain, coefficients, measuredShare }) {
   const { x: rateX, z: rateZ } = rate;
   const forceY = force.y;
+  const rollGain = coefficients[ROLL_LAG];
   const rollLever = coefficients[ROLL_LEVER] / (2 * INTERVAL_S);
   const yawLever = coefficients[YAW_LEVER] / (2 * INTERVAL_S);
   const start = blockIndex * BINS_PER_BLOCK;
@@ -174,6 +148,7 @@ function blendBins({ force, rate }, blockIndex, { offset, yawGain, coefficients,
     const modelled =
       offset +
       yawGain * rateZ[bin] +
+      rollGain * rateX[bin] +
       rollLever * (rateX[bin + 1] - rateX[bin - 1]) +
       yawLever * (rateZ[bin + 1] - rateZ[bin - 1]);
     forceY[bin] = modelled + measuredShare * (forceY[bin] - modelled);

@@ -3,17 +3,15 @@ import { computeMovingAverage } from '../math/filters';
 import { findMaxIndex, findRanges } from '../math/ranges';
 import { clamp } from '../math/statistics';
 import { addScaled, createAxes, normalize } from '../math/vector';
-import { MIN_RIDING_SPEED_MPS } from '../thresholds';
 import { applyBalanceModel } from './applyBalanceModel';
 import { prepareGnss } from './prepareGnss';
+import { referToChassis } from './referToChassis';
 import { rotateToBikeFrame } from './rotateToBikeFrame';
 import { estimateConstants, estimateTrack } from './runFilter';
 import { HEIGHT, MOUNT_PITCH, SPEED_LAG, SQUAT } from './stateLayout';
 
-const EXCERPT_BLOCKS = 360;
+const EXCERPT_BLOCKS = 180;
 const MAX_MOUNT_PITCH_RAD = 0.3;
-/** Cotangent of a 25° rake: steering yaws the phone by this much per unit of roll that it adds. */
-const STEERING_YAW_PER_ROLL = 2.1;
 
 /**
  * Estimates the bike's motion over each mount interval.
@@ -41,11 +39,11 @@ export async function estimateAttitude(input, mountIntervals, reportProgress) {
     constants[MOUNT_PITCH] = 0;
 
     const motion = rotateToBikeFrame(input, interval, { axes, rateBias: interval.rateBias });
-    const { steeringRollM } = applyBalanceModel(motion);
+    applyBalanceModel(motion);
     const track = await estimateTrack(motion, gnss, constants, fraction =>
       reportProgress((start + fraction * (end - start)) / length),
     );
-    referToChassis(track, motion, constants[HEIGHT], steeringRollM);
+    referToChassis(track, motion, constants[HEIGHT]);
 
     for (const name of ['roll', 'pitch', 'heading', 'speed']) {
       attitude[name].set(track[name].subarray(0, end - start), start);
@@ -92,22 +90,4 @@ function selectExcerpt(blocks, interval) {
 function pitchAxes({ forward, up }, pitchRad) {
   const tangent = Math.tan(clamp(pitchRad, -MAX_MOUNT_PITCH_RAD, MAX_MOUNT_PITCH_RAD));
   return createAxes(normalize(addScaled(up, forward, tangent)), forward);
-}
-
-/** Removes, in place, the roll that steering adds to a phone and the speed that its height adds. */
-function referToChassis({ roll, pitch, speed }, { rate, length }, heightM, steeringRollM) {
-  const pitchRates = computeMovingAverage(rate.y, 3);
-  for (let index = 0; index < length; index++) {
-    const speedMps = speed[index] - heightM * pitchRates[index];
-    speed[index] = speedMps > 0 ? speedMps : 0;
-  }
-  if (steeringRollM > 0.02) {
-    const yawRates = computeMovingAverage(rate.z, 2);
-    for (let index = 0; index < length; index++) {
-      if (speed[index] > MIN_RIDING_SPEED_MPS) {
-        const steeringRoll = (steeringRollM * yawRates[index]) / speed[index];
-        roll[index] += steeringRoll * (1 + STEERING_YAW_PER_ROLL * pitch[index]);
-      }
-    }
-  }
 }

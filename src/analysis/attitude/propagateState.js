@@ -3,7 +3,8 @@ import { clamp } from '../math/statistics';
 import * as State from './stateLayout';
 
 const { ROLL, PITCH, HEADING, SPEED, SIDESLIP, BIAS_X, BIAS_Y, BIAS_Z } = State;
-const { HEIGHT, REACH, MOUNT_PITCH, SQUAT, ROLL_SCALE, TURN_SCALE } = State;
+const { sin, cos } = Math;
+const { HEIGHT, REACH, MOUNT_PITCH, SQUAT } = State;
 
 /** Keeps the Euler angles away from their singularity when the phone is not on a riding bike. */
 const MAX_ANGLE_RAD = 1.35;
@@ -28,8 +29,7 @@ export function propagateState(state, motion, start, end, track) {
   const biasX = state[BIAS_X];
   const biasY = state[BIAS_Y];
   const biasZ = state[BIAS_Z];
-  const rollStep = INTERVAL_S * (1 + state[ROLL_SCALE]);
-  const turnStep = INTERVAL_S * (1 + state[TURN_SCALE]);
+  const stepS = INTERVAL_S;
   const height = state[HEIGHT] / INTERVAL_S;
   const reach = state[REACH] / INTERVAL_S;
   const { forwardMps2 } = motion.blocks[Math.floor((start + end) / 2 / BINS_PER_BLOCK)].source;
@@ -42,25 +42,24 @@ export function propagateState(state, motion, start, end, track) {
   let speed = state[SPEED];
   let sideslip = state[SIDESLIP];
   for (let bin = start; bin < end; bin++) {
-    const angleX = (rateX[bin] - biasX) * rollStep;
-    const angleY = (rateY[bin] - biasY) * turnStep;
-    const angleZ = (rateZ[bin] - biasZ) * turnStep;
+    const angleX = (rateX[bin] - biasX) * stepS;
+    const angleY = (rateY[bin] - biasY) * stepS;
+    const angleZ = (rateZ[bin] - biasZ) * stepS;
     const middleRoll = roll + 0.5 * angleX;
-    const rollSine = Math.sin(middleRoll);
-    const rollCosine = Math.cos(middleRoll);
+    const rollSine = sin(middleRoll);
+    const rollCosine = cos(middleRoll);
     const pitchChange = angleZ * rollSine - angleY * rollCosine;
-    const middlePitch = pitch + 0.5 * pitchChange;
-    const pitchSine = Math.sin(middlePitch);
-    const pitchCosine = Math.cos(middlePitch);
+    const pitchSine = sin(pitch + 0.5 * pitchChange);
+    const pitchCosine = cos(pitch);
     const headingChange = (angleY * rollSine + angleZ * rollCosine) / pitchCosine;
 
     // The tires do not slip, so the phone's velocity along y and z comes from its lever arm.
     const velocityY = reach * angleZ - height * angleX;
     const velocityZ = -speed * pitchToTravel - reach * angleY;
     const speedChange =
-      forceX[bin] * INTERVAL_S - gravityStep * pitchSine + angleZ * velocityY - angleY * velocityZ;
+      forceX[bin] * stepS - gravityStep * pitchSine + angleZ * velocityY - angleY * velocityZ;
     sideslip +=
-      forceY[bin] * INTERVAL_S -
+      forceY[bin] * stepS -
       gravityStep * rollSine * pitchCosine -
       angleZ * (speed + 0.5 * speedChange) +
       angleX * velocityZ;
@@ -109,26 +108,25 @@ export function linearizeStep(before, after, motion, start, end, isCalibrating) 
     HEADING, BIAS_Z, -rollCosine * durationS,
     SPEED, ROLL, -fallMps * turn / 2,
     SPEED, PITCH, -fallMps,
-    SIDESLIP, ROLL, -fallMps * rollCosine,
-    SIDESLIP, PITCH, fallMps * rollCosine * turn,
-    SIDESLIP, SPEED, -turn * rollCosine,
-    SIDESLIP, BIAS_Z, speed * durationS,
   ];
   if (isCalibrating) {
     const { forwardMps2 } = motion.blocks[Math.floor((start + end) / 2 / BINS_PER_BLOCK)].source;
     const forwardGain = speed * (turn * rollSine - pitchChange * rollCosine);
     // prettier-ignore
     transition.push(
-      ROLL, ROLL_SCALE, rollChange,
-      HEADING, TURN_SCALE, turn,
       SPEED, MOUNT_PITCH, forwardGain,
       SPEED, SQUAT, forwardGain * forwardMps2,
       SIDESLIP, MOUNT_PITCH, -speed * rollChange,
       SIDESLIP, SQUAT, -speed * rollChange * forwardMps2,
-      SIDESLIP, ROLL_SCALE, -fallMps * rollCosine * rollChange / 2,
-      SIDESLIP, TURN_SCALE, -speed * turn * rollCosine,
     );
   }
+  // prettier-ignore
+  transition.push(
+    SIDESLIP, ROLL, -fallMps * rollCosine,
+    SIDESLIP, PITCH, fallMps * rollCosine * turn,
+    SIDESLIP, SPEED, -turn * rollCosine,
+    SIDESLIP, BIAS_Z, speed * durationS,
+  );
 
   const first = motion.blocks[Math.floor(start / BINS_PER_BLOCK)];
   const last = motion.blocks[Math.floor((end - 1) / BINS_PER_BLOCK)];

@@ -94,11 +94,17 @@ function projectBins({ x, y, z }, { start, end }, axis, bias) {
  */
 function measureNoise(values) {
   const densities = new Float32Array(Math.ceil(values.length / BINS_PER_BLOCK));
-  for (let bin = 0; bin + 3 < values.length; bin += BINS_PER_BLOCK / 2) {
-    const difference = values[bin + 3] - values[bin] + 3 * (values[bin + 1] - values[bin + 2]);
-    // A third difference has 20 times the variance of a bin, and a block holds two of them.
-    densities[Math.floor(bin / BINS_PER_BLOCK)] += (difference * difference * INTERVAL_S) / 40;
+  const blockSize = BINS_PER_BLOCK;
+  const wholeBlockCount = Math.floor(values.length / blockSize);
+  // A third difference has 20 times the variance of a bin, and each block gives two of them.
+  const factor = INTERVAL_S / 40;
+  for (let index = 0; index < wholeBlockCount; index++) {
+    const bin = index * blockSize;
+    const first = values[bin + 3] - values[bin] + 3 * (values[bin + 1] - values[bin + 2]);
+    const second = values[bin + 8] - values[bin + 5] + 3 * (values[bin + 6] - values[bin + 7]);
+    densities[index] = (first * first + second * second) * factor;
   }
+  densities.fill(densities[wholeBlockCount - 1] ?? 0, wholeBlockCount);
   return computeMovingAverage(densities, NOISE_RADIUS_BLOCKS);
 }
 
@@ -117,7 +123,10 @@ function checkDisturbed(source, force, rate) {
 
 function substituteReadings({ force, rate, blocks }, index) {
   const block = blocks[index];
-  const { forwardMps2, turnRate, leanRad, leanRate, isForcePlausible } = block.source;
+  if (block.isMeasured && block.source.isForcePlausible) {
+    return;
+  }
+  const { forwardMps2, turnRate, leanRad, leanRate } = block.source;
   const start = index * BINS_PER_BLOCK;
   const end = start + BINS_PER_BLOCK;
   if (!block.isMeasured) {
@@ -127,12 +136,10 @@ function substituteReadings({ force, rate, blocks }, index) {
     block.rollNoise = MISSING_RATE_NOISE;
     block.turnNoise = MISSING_RATE_NOISE / 4;
   }
-  if (!block.isMeasured || !isForcePlausible) {
-    force.x.fill(forwardMps2, start, end);
-    force.y.fill(0, start, end);
-    block.forwardNoise = FAILED_FORCE_NOISE;
-    block.lateralNoise = FAILED_FORCE_NOISE / 4;
-  }
+  force.x.fill(forwardMps2, start, end);
+  force.y.fill(0, start, end);
+  block.forwardNoise = FAILED_FORCE_NOISE;
+  block.lateralNoise = FAILED_FORCE_NOISE / 4;
 }
 
 function addBridgingNoise({ startBin, blocks }, emptyRanges) {

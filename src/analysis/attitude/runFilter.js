@@ -14,7 +14,7 @@ import {
 
 const MAX_STEP_BINS = 1.5 * BINS_PER_BLOCK;
 // Smoothing runs on overlapping windows, which bounds memory and the time between yields.
-const WINDOW_STEPS = 400;
+const WINDOW_STEPS = 600;
 const LOOKAHEAD_STEPS = 60;
 const TRACK_CHANNELS = { roll: ROLL, pitch: PITCH, heading: HEADING, speed: SPEED };
 
@@ -105,7 +105,8 @@ function runStep(filter) {
 
 /** Adds the smoother's corrections to one channel, interpolating linearly along each step. */
 function correctChannel(values, stateIndex, steps, corrections) {
-  steps.forEach(({ start, end, before }, index) => {
+  for (let index = 0; index < steps.length; index++) {
+    const { start, end, before } = steps[index];
     const endCorrection = corrections[index][stateIndex];
     if (start === 0) {
       values[0] = before[stateIndex] + endCorrection;
@@ -116,5 +117,5 @@ function correctChannel(values, stateIndex, steps, corrections) {
     for (let sample = start + 1; sample <= end; sample++) {
       values[sample] += correction += increment;
     }
-  });
+  }
 }

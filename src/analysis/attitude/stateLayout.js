@@ -29,16 +29,13 @@ export const REACH = 9;
 export const MOUNT_PITCH = 10;
 /** Suspension pitch per unit of forward acceleration, rad per m/s². */
 export const SQUAT = 11;
-/** Relative gyroscope scale error about x, and about y and z. */
-export const ROLL_SCALE = 12;
-export const TURN_SCALE = 13;
 /** Lag of the GNSS speed and course that the ride's offset leaves, s. */
-export const SPEED_LAG = 14;
-export const COURSE_LAG = 15;
+export const SPEED_LAG = 12;
+export const COURSE_LAG = 13;
 /** Lever arms of the GNSS velocity, m. They also absorb the receiver's smoothing. */
-export const SPEED_LEVER = 16;
-export const COURSE_ROLL_LEVER = 17;
-export const COURSE_YAW_LEVER = 18;
+export const SPEED_LEVER = 14;
+export const COURSE_ROLL_LEVER = 15;
+export const COURSE_YAW_LEVER = 16;
 
 export const OUTPUT_STATE_COUNT = 4;
 export const MOTION_STATE_COUNT = 8;
@@ -57,8 +54,6 @@ export const STATE_PRIORS = [
   [0.5, 0.6],
   [0, 5 * RADIANS_PER_DEGREE],
   [(3 * RADIANS_PER_DEGREE) / GRAVITY_MPS2, (1.5 * RADIANS_PER_DEGREE) / GRAVITY_MPS2],
-  [0, 0.01],
-  [0, 0.01],
   [0, 0.2],
   [0, 0.15],
   [0.3, 0.5],

@@ -1,6 +1,6 @@
 import { INTERVAL_MS } from '../constants';
 import { interpolateAt } from '../math/filters';
-import { countFlags, findMaxIndex, findRanges, mergeRanges, setFlags } from '../math/ranges';
+import { countFlags, findMaxIndex, findRangesBelow, mergeRanges, setFlags } from '../math/ranges';
 import { SERIES_FLAGS } from '../seriesFlags';
 import {
   BRAKING_DECELERATION_G,
@@ -11,7 +11,7 @@ import {
 import { findCrossings, getTimeAt, listUnreliable, measureDistances } from './eventSpans';
 
 /** A zone stays whole through a dip of its deceleration that remains above this. */
-const MIN_DIP_DECELERATION_G = 0.15;
+const MIN_DIP_DECELERATION_G = 0.13;
 const MAX_DIP_SAMPLES = 15;
 /** No road tire decelerates harder: beyond this it is a crash or a GNSS fault. */
 const MAX_DECELERATION_G = 1.8;
@@ -24,10 +24,10 @@ const MAX_CORNER_DELAY_MS = 3000;
  * @returns {object[]} The zones in time order.
  */
 export function detectBrakingZones(series, corners) {
-  const { accelerationG, length } = series;
+  const { accelerationG } = series;
   const getDeceleration = index => -accelerationG[index];
   const ranges = mergeRanges(
-    findRanges(length, index => accelerationG[index] < -BRAKING_DECELERATION_G),
+    findRangesBelow(accelerationG, -BRAKING_DECELERATION_G),
     (previous, next) =>
       next.start - previous.end <= MAX_DIP_SAMPLES &&
       accelerationG

@@ -1,7 +1,7 @@
 import { DEGREES_PER_RADIAN, wrapDegrees } from '../../geo/geodesy';
 import { INTERVAL_MS, INTERVAL_S } from '../constants';
 import { interpolateAt, interpolateCrossing } from '../math/filters';
-import { countFlags, findMaxIndex, findRanges, mergeRanges } from '../math/ranges';
+import { countFlags, mergeRanges } from '../math/ranges';
 import { NO_RIDING_LEAN_MASK, SERIES_FLAGS } from '../seriesFlags';
 import {
   CORNER_LEAN_DEG,
@@ -11,8 +11,10 @@ import {
 } from '../thresholds';
 import { findCrossings, getTimeAt, listUnreliable, measureDistances } from './eventSpans';
 
+const { NOT_RIDING } = SERIES_FLAGS;
+
 /** A corner stays whole through a dip of its lean that remains above this. */
-const MIN_DIP_LEAN_DEG = 8;
+const MIN_DIP_LEAN_DEG = 7;
 const MAX_DIP_SAMPLES = 30;
 const MAX_TURN_IN_LEAD_SAMPLES = 20;
 const PATH_POINT_COUNT = 9;
@@ -30,13 +32,14 @@ export function detectCorners(series, heading) {
 
 function findSpans(series) {
   const { leanDeg, flags, length } = series;
+  const thresholdDeg = CORNER_LEAN_DEG;
   const ranges = [];
   for (let index = 0; index < length; index++) {
     const lean = leanDeg[index];
-    if ((lean > CORNER_LEAN_DEG || lean < -CORNER_LEAN_DEG) && isRiding(flags, index)) {
+    if ((lean > thresholdDeg || lean < -thresholdDeg) && !(flags[index] & NOT_RIDING)) {
       const sign = Math.sign(lean);
       const start = index;
-      while (sign * leanDeg[index + 1] > CORNER_LEAN_DEG && isRiding(flags, index + 1)) {
+      while (sign * leanDeg[index + 1] > thresholdDeg && !(flags[index + 1] & NOT_RIDING)) {
         index++;
       }
       ranges.push({ start, end: index + 1, sign });
@@ -50,10 +53,6 @@ function findSpans(series) {
     const getLean = index => range.sign * leanDeg[index];
     return { ...range, ...findCrossings(series, range, getLean, CORNER_LEAN_DEG), getLean };
   });
-}
-
-function isRiding(flags, index) {
-  return !(flags[index] & SERIES_FLAGS.NOT_RIDING);
 }
 
 function isCorner({ flags }, heading, span) {
@@ -76,11 +75,9 @@ function getTurnDeg(heading, { start, end, sign }) {
 }
 
 function describeCorner(series, heading, span, previousSpan, id) {
-  const { flags, speedMps } = series;
+  const { speedMps } = series;
   const { startPosition, endPosition, getLean } = span;
-  const apex = findMaxIndex(span, index =>
-    flags[index] & NO_RIDING_LEAN_MASK ? 0 : getLean(index),
-  );
+  const apex = findApex(series, span);
   const throttleOn = findThrottleOn(series, apex, span);
   const distances = measureDistances(series, span);
   const unreliable = listUnreliable(series, span);
@@ -105,6 +102,20 @@ function describeCorner(series, heading, span, previousSpan, id) {
     path: unreliable.includes('position') ? null : samplePath(series, span, distances),
     unreliable,
   };
+}
+
+function findApex({ leanDeg, flags }, { start, end, sign }) {
+  const excludedFlags = NO_RIDING_LEAN_MASK;
+  let apex = start;
+  let maxLeanDeg = 0;
+  for (let index = start; index < end; index++) {
+    const lean = sign * leanDeg[index];
+    if (lean > maxLeanDeg && !(flags[index] & excludedFlags)) {
+      maxLeanDeg = lean;
+      apex = index;
+    }
+  }
+  return apex;
 }
 
 /**
@@ -136,17 +147,15 @@ function findTurnIn({ start, getLean }, apex, previousSpan) {
 
 /** The first moment from the apex to the corner's end with forward acceleration, or null. */
 function findThrottleOn({ accelerationG }, apex, span) {
-  const getAcceleration = index => accelerationG[index];
-  const [first] = findRanges(
-    span.end - apex,
-    offset => getAcceleration(apex + offset) > THROTTLE_ON_ACCELERATION_G,
-  );
-  if (!first) {
-    return null;
+  const thresholdG = THROTTLE_ON_ACCELERATION_G;
+  for (let index = apex; index < span.end; index++) {
+    if (accelerationG[index] > thresholdG) {
+      return index === apex
+        ? apex
+        : interpolateCrossing(sample => accelerationG[sample], index - 1, thresholdG);
+    }
   }
-  return first.start === 0
-    ? apex
-    : interpolateCrossing(getAcceleration, apex + first.start - 1, THROTTLE_ON_ACCELERATION_G);
+  return null;
 }
 
 function samplePath({ lat, lon, distanceM }, span, { startDistanceM, lengthM }) {

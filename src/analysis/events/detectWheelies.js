@@ -1,6 +1,7 @@
 import { DEGREES_PER_RADIAN } from '../../geo/geodesy';
 import { BINS_PER_BLOCK, GRAVITY_MPS2, INTERVAL_MS, INTERVAL_S } from '../constants';
 import { countFlags, findMaxIndex } from '../math/ranges';
+import { getMean } from '../math/statistics';
 import { dot, projectOnAxes } from '../math/vector';
 import { NO_RIDING_LEAN_MASK, SERIES_FLAGS } from '../seriesFlags';
 import { MIN_WHEELIE_DURATION_MS, WHEELIE_PITCH_DEG } from '../thresholds';
@@ -9,6 +10,12 @@ import { findCrossings, getTimeAt, measureDistances } from './eventSpans';
 /** A lift raises the pitch by at least this much within `LIFT_SAMPLES`. */
 const MIN_LIFT_DEG = 3;
 const LIFT_SAMPLES = 12;
+const SCAN_STRIDE = 3;
+/** Under vibration the pitch wanders. A peak must exceed this many of its deviations per √s. */
+const MIN_PEAK_Z_SCORE = 7;
+/** Below this many, the accelerometer must show this share of the tilt too. */
+const UNCONFIRMED_PEAK_Z_SCORE = 18;
+const MIN_CONFIRMED_SHARE = 0.3;
 /** An edge ends where the pitch changes more slowly than this. */
 const MIN_EDGE_RATE_DEG_PER_S = 2;
 /** The wheel is coming down once the pitch has lost this share of its gain. */
@@ -32,13 +39,13 @@ export function detectWheelies(series, attitude, input) {
     const context = { series, attitude, input, interval };
     const getPitch = createPitchReader(context);
     const lastStart = interval.end - LIFT_SAMPLES - 3;
-    for (let index = interval.start + 3; index < lastStart; index += 2) {
+    for (let index = interval.start + 3; index < lastStart; index += SCAN_STRIDE) {
       if (getPitch(index + LIFT_SAMPLES) - getPitch(index) > MIN_LIFT_DEG) {
         const lift = findEdge(context, getPitch, { start: index, end: index + LIFT_SAMPLES }, 1);
         const landing =
           isWheelEdge(context, getPitch, lift) && findLanding(context, getPitch, lift);
         const isWheelie = landing && isWheelEdge(context, getPitch, landing);
-        const wheelie = isWheelie && measureWheelie(series, getPitch, lift.start, landing.end);
+        const wheelie = isWheelie && measureWheelie(context, getPitch, lift.start, landing.end);
         if (wheelie) {
           wheelies.push({ id: wheelies.length, ...wheelie });
         }
@@ -51,8 +58,9 @@ export function detectWheelies(series, attitude, input) {
 
 /** Pitch in degrees at a sample, without the suspension's share. */
 function createPitchReader({ series: { accelerationG }, attitude: { pitch }, interval }) {
+  const degreesPerRadian = DEGREES_PER_RADIAN;
   const squatRadPerG = Math.max(0, interval.squat) * GRAVITY_MPS2;
-  return index => (pitch[index] - squatRadPerG * accelerationG[index]) * DEGREES_PER_RADIAN;
+  return index => (pitch[index] - squatRadPerG * accelerationG[index]) * degreesPerRadian;
 }
 
 /** The steepest edge in `range`, followed both ways to its feet. `sign` is 1 for a rise. */
@@ -117,8 +125,27 @@ function measureSlopeChangeDeg({ series, attitude, input: { force }, interval },
   return changeRad * DEGREES_PER_RADIAN;
 }
 
+/** Aliased engine vibration can imitate a small wheelie in the gyroscope alone. */
+function exceedsNoise(blocks, range, peakDeg) {
+  const first = Math.floor(range.start / BINS_PER_BLOCK);
+  const last = Math.floor((range.end - 1) / BINS_PER_BLOCK);
+  const zScore = peakDeg / (Math.sqrt(blocks[first].turnNoise) * DEGREES_PER_RADIAN);
+  const getTiltDeg = selected =>
+    (getMean(selected.map(({ force, source }) => force.x - source.forwardMps2)) / GRAVITY_MPS2) *
+    DEGREES_PER_RADIAN;
+  const around = [
+    ...blocks.slice(Math.max(0, first - 3), first),
+    ...blocks.slice(last + 1, last + 4),
+  ];
+  const inside = blocks.slice(first, last + 1);
+  const coverage = (range.end - range.start) / (inside.length * BINS_PER_BLOCK);
+  const isConfirmed =
+    getTiltDeg(inside) - getTiltDeg(around) > MIN_CONFIRMED_SHARE * coverage * peakDeg;
+  return zScore > (isConfirmed ? MIN_PEAK_Z_SCORE : UNCONFIRMED_PEAK_Z_SCORE);
+}
+
 /** Applies the thresholds to the pitch above the line from lift-off to touchdown. */
-function measureWheelie(series, getPitch, liftOff, touchdown) {
+function measureWheelie({ series, attitude }, getPitch, liftOff, touchdown) {
   const slope = (getPitch(touchdown) - getPitch(liftOff)) / (touchdown - liftOff);
   const getLift = index => getPitch(index) - getPitch(liftOff) - slope * (index - liftOff);
   const peak = findMaxIndex({ start: liftOff, end: touchdown }, getLift);
@@ -135,7 +162,8 @@ function measureWheelie(series, getPitch, liftOff, touchdown) {
     (span.endPosition - span.startPosition) * INTERVAL_MS >= MIN_WHEELIE_DURATION_MS &&
     Math.abs(series.leanDeg[peak]) < MAX_WHEELIE_LEAN_DEG &&
     countFlags(series.flags, range, NO_RIDING_LEAN_MASK & ~SERIES_FLAGS.NOT_RIDING) === 0 &&
-    !(series.flags[peak] & SERIES_FLAGS.NOT_RIDING);
+    !(series.flags[peak] & SERIES_FLAGS.NOT_RIDING) &&
+    exceedsNoise(attitude.blocks, range, getLift(peak));
   if (!isWheelie) {
     return null;
   }

@@ -1,6 +1,6 @@
 import { BINS_PER_BLOCK, GRAVITY_MPS2, INTERVAL_MS } from '../constants';
 import { computeMovingAverage } from '../math/filters';
-import { findRanges, mergeRanges } from '../math/ranges';
+import { findRanges, uniteRanges } from '../math/ranges';
 import { getNorm } from '../math/vector';
 import { MIN_SENSOR_GAP_MS } from '../thresholds';
 
@@ -28,10 +28,7 @@ export function assessSensors({ emptyRanges, length }, blocks) {
   const longRanges = emptyRanges.filter(
     ({ start, end }) => (end - start + 1) * INTERVAL_MS >= MIN_SENSOR_GAP_MS,
   );
-  const gapRanges = mergeRanges(
-    [...longRanges, ...stuckRanges].sort((first, second) => first.start - second.start),
-    (previous, next) => next.start <= previous.end,
-  );
+  const gapRanges = uniteRanges([...longRanges, ...stuckRanges]);
   for (const { start, end } of gapRanges) {
     for (let index = Math.floor(start / BINS_PER_BLOCK); index * BINS_PER_BLOCK < end; index++) {
       blocks[index].hasMotion = false;

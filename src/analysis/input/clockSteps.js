@@ -17,10 +17,9 @@ export function createClockRepair(knownSteps) {
   const appliedSteps = [];
   let offsetMs = 0;
   let lastStepMs = 0;
-  let previousMs = NaN;
 
   /** @returns {number} The offset to subtract from `timestampMs`, or NaN for a stray timestamp. */
-  function resolveOffset(timestampMs, nextTimestampMs, intervalMs) {
+  function resolveOffset(previousMs, timestampMs, nextTimestampMs, intervalMs) {
     const stepMs = timestampMs - previousMs - intervalMs;
     if (Math.abs(stepMs) > MIN_STEP_MS) {
       if (Math.abs(nextTimestampMs - previousMs) < Math.abs(stepMs) / 2) {
@@ -43,11 +42,7 @@ export function createClockRepair(knownSteps) {
     return Number.isFinite(timestampMs) ? offsetMs : NaN;
   }
 
-  function acceptTimestamp(timestampMs) {
-    previousMs = timestampMs;
-  }
-
-  return { resolveOffset, acceptTimestamp, appliedSteps };
+  return { resolveOffset, appliedSteps };
 }
 
 /** Finds the jumps in fix timestamps during which a moving bike did not travel. */
@@ -74,11 +69,12 @@ export function repairFixClock(fixes, motionSteps) {
   const intervalMs = getFixIntervalMs(fixes);
   const clock = createClockRepair(motionSteps);
   const repaired = [];
+  let previousMs = NaN;
   fixes.forEach((fix, index) => {
     const nextTimestampMs = fixes[index + 1]?.timestampMs;
-    const offsetMs = clock.resolveOffset(fix.timestampMs, nextTimestampMs, intervalMs);
+    const offsetMs = clock.resolveOffset(previousMs, fix.timestampMs, nextTimestampMs, intervalMs);
     if (!Number.isNaN(offsetMs)) {
-      clock.acceptTimestamp(fix.timestampMs);
+      previousMs = fix.timestampMs;
       repaired.push(offsetMs === 0 ? fix : { ...fix, timestampMs: fix.timestampMs - offsetMs });
     }
   });

@@ -6,10 +6,13 @@ import { addScaled, getNorm, scale } from '../math/vector';
 
 const TYPICAL_OFFSET_MS = 500;
 const MAX_OFFSET_BINS = 60;
-const MAX_SAMPLE_COUNT = 120;
+const MAX_SAMPLE_COUNT = 60;
 const MIN_TURN_SPEED_MPS = 4;
 /** Squared z-score that the best offset must reach to replace the typical one. */
 const MIN_SIGNIFICANCE = 20;
+/** Turns that score this much settle the offset alone. */
+const DECISIVE_SIGNIFICANCE = 100;
+const MAX_SCANNED_FIX_COUNT = 1200;
 
 /**
  * Estimates by how much fix timestamps are late on the motion clock, from receiver lag and clock
@@ -21,8 +24,11 @@ const MIN_SIGNIFICANCE = 20;
 export function estimateGnssOffset({ startT, length, force, rate, fixes }) {
   const turns = [];
   const accelerations = [];
-  for (let index = 1; index < fixes.length - 1; index++) {
-    const [previous, fix, next] = [fixes[index - 1], fixes[index], fixes[index + 1]];
+  const stride = Math.ceil(fixes.length / MAX_SCANNED_FIX_COUNT);
+  for (let index = 1; index < fixes.length - 1; index += stride) {
+    const previous = fixes[index - 1];
+    const fix = fixes[index];
+    const next = fixes[index + 1];
     const center = Math.round((fix.timestampMs - startT) / INTERVAL_MS);
     const before = Math.round((fix.timestampMs - previous.timestampMs) / INTERVAL_MS);
     const after = Math.round((next.timestampMs - fix.timestampMs) / INTERVAL_MS);
@@ -41,22 +47,10 @@ export function estimateGnssOffset({ startT, length, force, rate, fixes }) {
     }
   }
 
-  const turnSamples = selectSamples(turns);
-  const speedSamples = selectSamples(accelerations);
-  const turnCorrelations = correlate(turnSamples, ({ center }) => {
-    const up = getMeanDirection(force, center);
-    return bin => rate.x[bin] * up.x + rate.y[bin] * up.y + rate.z[bin] * up.z;
-  });
-  // The forward axis is unknown, so each device axis is correlated alone.
-  const axisCorrelations = [force.x, force.y, force.z].map(values =>
-    correlate(speedSamples, () => bin => values[bin]),
-  );
-  const scores = turnCorrelations.map((turn, shift) =>
-    axisCorrelations.reduce(
-      (score, axis) => score + getLogLikelihood(axis[shift], speedSamples.length),
-      getLogLikelihood(Math.max(0, turn), turnSamples.length),
-    ),
-  );
+  let scores = scoreTurns(selectSamples(turns), force, rate);
+  if (Math.max(...scores) < DECISIVE_SIGNIFICANCE) {
+    scores = addSpeedScores(scores, selectSamples(accelerations), force);
+  }
   const best = findMaxIndex({ start: 1, end: scores.length - 1 }, index => scores[index]);
   if (scores[best] < MIN_SIGNIFICANCE) {
     return TYPICAL_OFFSET_MS;
@@ -64,6 +58,24 @@ export function estimateGnssOffset({ startT, length, force, rate, fixes }) {
   const curvature = 2 * scores[best] - scores[best - 1] - scores[best + 1];
   const fraction = curvature > 0 ? (scores[best + 1] - scores[best - 1]) / (2 * curvature) : 0;
   return (MAX_OFFSET_BINS - best - clamp(fraction, -1, 1)) * INTERVAL_MS;
+}
+
+function scoreTurns(samples, force, rate) {
+  const correlations = correlate(samples, ({ center }) => {
+    const up = getMeanDirection(force, center);
+    return bin => rate.x[bin] * up.x + rate.y[bin] * up.y + rate.z[bin] * up.z;
+  });
+  return correlations.map(value => getLogLikelihood(Math.max(0, value), samples.length));
+}
+
+/** The forward axis is unknown, so each device axis is correlated alone. */
+function addSpeedScores(scores, samples, force) {
+  const axes = [force.x, force.y, force.z].map(values =>
+    correlate(samples, () => bin => values[bin]),
+  );
+  return scores.map((score, shift) =>
+    axes.reduce((sum, axis) => sum + getLogLikelihood(axis[shift], samples.length), score),
+  );
 }
 
 /** The samples with the greatest changes, which carry the timing. */

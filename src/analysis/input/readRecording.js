@@ -1,9 +1,9 @@
 import { INTERVAL_MS } from '../constants';
-import { mergeRanges } from '../math/ranges';
+import { uniteRanges } from '../math/ranges';
 import { clamp } from '../math/statistics';
 import { MIN_GPS_GAP_MS } from '../thresholds';
 import { createClockRepair, findForwardSteps, repairFixClock } from './clockSteps';
-import { accumulateStream, assertDurationLimit, extractBins } from './resampleStream';
+import { assertDurationLimit, averageStream, extractBins } from './resampleStream';
 import { readFixes, validateFixes } from './validateFixes';
 
 const MAX_FORCE_MPS2 = 160;
@@ -21,13 +21,13 @@ export async function readRecording(recording, crop, reportProgress) {
   const gridStartT = await findStartT(recording, rawFixes);
 
   const rateClock = createClockRepair(findForwardSteps(rawFixes));
-  const rateSums = await accumulateStream(recording.gyroscope, {
+  const rateMeans = await averageStream(recording.gyroscope, {
     startT: gridStartT,
     maxMagnitude: MAX_RATE_RAD_PER_S,
     clock: rateClock,
     reportProgress: fraction => reportProgress(fraction / 2),
   });
-  const forceSums = await accumulateStream(recording.accelerometer, {
+  const forceMeans = await averageStream(recording.accelerometer, {
     startT: gridStartT,
     maxMagnitude: MAX_FORCE_MPS2,
     clock: createClockRepair(rateClock.appliedSteps),
@@ -35,7 +35,7 @@ export async function readRecording(recording, crop, reportProgress) {
   });
   const recordedFixes = validateFixes(repairFixClock(rawFixes, rateClock.appliedSteps));
 
-  const motionEndT = Math.max(rateSums.endT, forceSums.endT);
+  const motionEndT = Math.max(rateMeans.endT, forceMeans.endT);
   const lastFixT = recordedFixes[recordedFixes.length - 1]?.timestampMs;
   const gridEndT = lastFixT > motionEndT + MIN_GPS_GAP_MS ? lastFixT : motionEndT;
   assertDurationLimit(gridEndT - gridStartT);
@@ -48,12 +48,9 @@ export async function readRecording(recording, crop, reportProgress) {
   const startT = gridStartT + firstIndex * INTERVAL_MS;
   const endT = startT + (length - 1) * INTERVAL_MS;
 
-  const force = extractBins(forceSums, firstIndex, length);
-  const rate = extractBins(rateSums, firstIndex, length);
-  const emptyRanges = mergeRanges(
-    [...force.emptyRanges, ...rate.emptyRanges].sort((first, second) => first.start - second.start),
-    (previous, next) => next.start <= previous.end,
-  );
+  const force = extractBins(forceMeans, firstIndex, length);
+  const rate = extractBins(rateMeans, firstIndex, length);
+  const emptyRanges = uniteRanges([...force.emptyRanges, ...rate.emptyRanges]);
   const marginMs = crop ? 0 : MIN_GPS_GAP_MS;
   const fixes = recordedFixes.filter(
     fix => fix.timestampMs >= startT - marginMs && fix.timestampMs <= endT + marginMs,

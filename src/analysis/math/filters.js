@@ -21,8 +21,8 @@ export function computeMovingAverage(values, radius) {
  * peak keeps its height.
  */
 export function smoothPreservingPeaks(values) {
-  const smoothed = Float32Array.from(values);
-  for (let index = 2; index < values.length - 2; index++) {
+  const smoothed = new Float32Array(values);
+  for (let index = values.length - 3; index >= 2; index--) {
     const inner = values[index - 1] + values[index + 1];
     const outer = values[index - 2] + values[index + 2];
     smoothed[index] = 0.625 * values[index] + 0.25 * inner - 0.0625 * outer;

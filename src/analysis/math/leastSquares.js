@@ -6,8 +6,9 @@ export function createMoments(rowLength) {
 }
 
 export function addRow(moments, row, weight) {
+  const { length } = row;
   let position = 0;
-  for (let first = 0; first < row.length; first++) {
+  for (let first = 0; first < length; first++) {
     const weighted = row[first] * weight;
     for (let second = 0; second <= first; second++) {
       moments[position++] += weighted * row[second];
@@ -18,7 +19,7 @@ export function addRow(moments, row, weight) {
 /** The moments of the rows added between two snapshots of one accumulation. */
 export function subtractMoments(later, earlier) {
   const difference = new Float64Array(later.length);
-  for (let position = 0; position < later.length; position++) {
+  for (let position = later.length - 1; position >= 0; position--) {
     difference[position] = later[position] - earlier[position];
   }
   return difference;

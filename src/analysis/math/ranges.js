@@ -15,6 +15,30 @@ export function findRanges(length, isIncluded) {
   return ranges;
 }
 
+/** @returns {Range[]} The maximal runs in which `values` is below `limit`. */
+export function findRangesBelow(values, limit) {
+  const { length } = values;
+  const ranges = [];
+  for (let index = 0; index < length; index++) {
+    if (values[index] < limit) {
+      const start = index;
+      while (values[index] < limit) {
+        index++;
+      }
+      ranges.push({ start, end: index });
+    }
+  }
+  return ranges;
+}
+
+/** The union of `ranges`, sorted and without overlaps. */
+export function uniteRanges(ranges) {
+  return mergeRanges(
+    [...ranges].sort((first, second) => first.start - second.start),
+    (previous, next) => next.start <= previous.end,
+  );
+}
+
 /** Joins each pair of consecutive ranges for which `shouldMerge(previous, next)` holds. */
 export function mergeRanges(ranges, shouldMerge) {
   const merged = [];
@@ -39,8 +63,9 @@ export function setFlags(flags, range, mask, margin = 0) {
 
 /** Counts the indexes of `range` that have any bit of `mask`. */
 export function countFlags(flags, range, mask) {
+  const { start, end } = range;
   let count = 0;
-  for (let index = range.start; index < range.end; index++) {
+  for (let index = start; index < end; index++) {
     if (flags[index] & mask) {
       count++;
     }

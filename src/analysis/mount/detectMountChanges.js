@@ -3,14 +3,17 @@ import { GRAVITY_MPS2 } from '../constants';
 import { findMaxIndex } from '../math/ranges';
 import { addScaled, dot, projectOnAxes } from '../math/vector';
 import { CALIBRATION_DURATION_S } from '../thresholds';
-import { FIT_STRIDE } from './createMountFitter';
-import { compareFits, measureMountChange } from './measureMountChange';
+import { compareFits, getSignificantAngle, measureMountChange } from './measureMountChange';
 
-const WINDOW_BLOCKS = CALIBRATION_DURATION_S;
+const SHORT_WINDOW_BLOCKS = CALIBRATION_DURATION_S;
+/** On a road with few corners and speed changes, a turn about the up axis takes longer to show. */
+const LONG_WINDOW_BLOCKS = 3 * CALIBRATION_DURATION_S;
+const SCANS_PER_WINDOW = 3;
 const MIN_SIDE_BLOCKS = 10;
 const MAX_VERIFICATION_BLOCKS = 180;
-const MIN_CANDIDATE_ANGLE_RAD = 5 * RADIANS_PER_DEGREE;
-const MIN_CHANGE_ANGLE_RAD = 5 * RADIANS_PER_DEGREE;
+const PITCH_SCORE_WEIGHT = 0.7;
+/** A smaller change is not recalibrated: a steady crosswind leans a bike by as much. */
+const MIN_CHANGE_ANGLE_RAD = 4 * RADIANS_PER_DEGREE;
 /** Typical misfit of one block, in m/s² and rad/s. Only their ratio matters. */
 const FORCE_MISFIT_MPS2 = 0.6;
 const RATE_MISFIT_RAD_PER_S = 0.05;
@@ -23,7 +26,16 @@ const RATE_MISFIT_RAD_PER_S = 0.05;
  *   the new orientation.
  */
 export function detectMountChanges(ridingBlocks, fitRange) {
-  const changes = findCandidates(ridingBlocks, fitRange);
+  // Most changes of pitch are the road's, and must not mask a change about another axis.
+  const getTiltScore = ({ roll, yaw, pitchRad }) =>
+    Math.hypot(getSignificantAngle([roll, yaw]), PITCH_SCORE_WEIGHT * pitchRad);
+  const getYawScore = ({ yaw }) => getSignificantAngle([yaw]);
+  const candidates = findCandidates(ridingBlocks, fitRange, SHORT_WINDOW_BLOCKS, getTiltScore);
+  const slowCandidates = findCandidates(ridingBlocks, fitRange, LONG_WINDOW_BLOCKS, getYawScore);
+  const changes = [...candidates, ...slowCandidates]
+    .sort((first, second) => first - second)
+    .map(position => ({ position, angleRad: 0 }));
+
   const measure = index => {
     const change = changes[index];
     if (change) {
@@ -57,39 +69,31 @@ export function detectMountChanges(ridingBlocks, fitRange) {
   return changes;
 }
 
-function findCandidates(ridingBlocks, fitRange) {
-  const stride = 2 * FIT_STRIDE;
-  const windowFits = new Map();
-  const fitWindow = start => {
-    if (!windowFits.has(start)) {
-      windowFits.set(start, fitRange(Math.max(0, start), start + WINDOW_BLOCKS));
-    }
-    return windowFits.get(start);
-  };
+/** The positions at which the score of the windows before and after has a peak. */
+function findCandidates(ridingBlocks, fitRange, windowBlocks, getScore) {
+  const stride = windowBlocks / SCANS_PER_WINDOW;
   const scans = [];
   for (let position = stride; position <= ridingBlocks.length - stride; position += stride) {
-    const before = fitWindow(position - WINDOW_BLOCKS);
-    const after = fitWindow(position);
-    const { rollRad, pitchRad, yawRad } = compareFits(before, after);
-    // Most changes of pitch are the road's, and must not mask a change about another axis.
-    const score = Math.hypot(rollRad, pitchRad / 2, yawRad);
-    scans.push({ position, before, after, score, angleRad: Math.hypot(rollRad, pitchRad, yawRad) });
+    const before =
+      scans[scans.length - SCANS_PER_WINDOW]?.after ??
+      fitRange(Math.max(0, position - windowBlocks), position);
+    const after = fitRange(position, position + windowBlocks);
+    scans.push({ position, before, after, score: getScore(compareFits(before, after)) });
   }
   return scans
     .filter(
-      (scan, index) =>
-        scan.angleRad > MIN_CANDIDATE_ANGLE_RAD &&
-        !(scans[index - 1]?.score >= scan.score || scans[index + 1]?.score > scan.score),
+      ({ score }, index) =>
+        score > MIN_CHANGE_ANGLE_RAD &&
+        !(scans[index - 1]?.score >= score || scans[index + 1]?.score > score),
     )
-    .map(scan => ({ position: locateChange(ridingBlocks, scan), angleRad: 0 }))
-    .sort((first, second) => first.position - second.position);
+    .map(scan => locateChange(ridingBlocks, scan, windowBlocks / 2));
 }
 
 /** The split near `position` that best assigns earlier blocks to `before` and later to `after`. */
-function locateChange(ridingBlocks, { position, before, after }) {
+function locateChange(ridingBlocks, { position, before, after }, radius) {
   const range = {
-    start: Math.max(0, position - WINDOW_BLOCKS / 2),
-    end: Math.min(ridingBlocks.length - 1, position + WINDOW_BLOCKS / 2),
+    start: Math.max(0, position - radius),
+    end: Math.min(ridingBlocks.length - 1, position + radius),
   };
   const rateBias = addScaled(before.rateBias, addScaled(after.rateBias, before.rateBias, -1), 0.5);
   let advantage = 0;

@@ -5,8 +5,8 @@ import { addScaled, dot, getAngleRad, getNorm, projectOnAxes } from '../math/vec
 
 /** No change of road grade tilts the mean force by more than this. */
 const MAX_GRADE_CHANGE_RAD = 24 * RADIANS_PER_DEGREE;
-/** A component of the rotation counts when it exceeds this many standard deviations. */
-const MIN_Z_SCORE = 3;
+/** A rotation is significant when the squared z-scores of its components add up to this. */
+const MIN_CHI_SQUARE = 12;
 const STEP_WINDOW_BLOCKS = 7;
 const AXIS_MODEL_VARIANCE = (2.5 * RADIANS_PER_DEGREE) ** 2;
 const STEP_MODEL_VARIANCE = (1.5 * RADIANS_PER_DEGREE) ** 2;
@@ -15,23 +15,34 @@ const STEP_MODEL_VARIANCE = (1.5 * RADIANS_PER_DEGREE) ** 2;
  * Rotation from the mount fit `before` to `after`, in the axes of `before`. The pitch includes any
  * change of road grade.
  *
- * @returns {{rollRad: number, pitchRad: number, yawRad: number}} Insignificant components are 0.
+ * @returns {{roll: object, yaw: object, pitchRad: number}} `{value, variance}` in rad and rad².
  */
 export function compareFits(before, after) {
   const up = projectOnAxes(after.axes.up, before.axes);
   const forward = projectOnAxes(after.axes.forward, before.axes);
   const left = projectOnAxes(after.axes.left, before.axes);
   return {
-    rollRad: keepSignificant({
+    roll: {
       value: Math.atan2(-up.y, Math.hypot(up.x, up.z)),
       variance: before.upVariance + after.upVariance,
-    }),
-    pitchRad: Math.atan2(-up.x, up.z),
-    yawRad: keepSignificant({
+    },
+    yaw: {
       value: Math.atan2(forward.y - left.x, forward.x + left.y),
       variance: before.yawVariance + after.yawVariance,
-    }),
+    },
+    pitchRad: Math.atan2(-up.x, up.z),
   };
+}
+
+/** The magnitude of a rotation without its noise, or 0 when it is not significant. */
+export function getSignificantAngle(components) {
+  let chiSquare = 0;
+  let squaredAngle = 0;
+  for (const { value, variance } of components) {
+    chiSquare += value ** 2 / variance || 0;
+    squaredAngle += Math.max(0, value ** 2 - variance);
+  }
+  return chiSquare > MIN_CHI_SQUARE ? Math.sqrt(squaredAngle) : 0;
 }
 
 /**
@@ -42,9 +53,10 @@ export function compareFits(before, after) {
  * change of slope causes.
  */
 export function measureMountChange(before, after, ridingBlocks, position) {
-  const { rollRad, pitchRad, yawRad } = compareFits(before, after);
-  if (getAngleRad(before.axes.up, after.axes.up) > MAX_GRADE_CHANGE_RAD) {
-    return Math.hypot(rollRad, pitchRad, yawRad);
+  const { roll, yaw, pitchRad } = compareFits(before, after);
+  const tiltRad = getAngleRad(before.axes.up, after.axes.up);
+  if (tiltRad > MAX_GRADE_CHANGE_RAD) {
+    return tiltRad;
   }
   const axisCue = {
     value: pitchRad + after.elevation.value - before.elevation.value,
@@ -53,9 +65,9 @@ export function measureMountChange(before, after, ridingBlocks, position) {
   const stepCue = measurePitchStep(before, after, ridingBlocks, position);
   // A wheelie also steps the pitch, but does not last.
   const isLasting = stepCue.value * pitchRad > 0.25 * stepCue.value ** 2;
-  const isSmall = stepCue.value ** 2 < MIN_Z_SCORE ** 2 * stepCue.variance;
+  const isSmall = stepCue.value ** 2 < MIN_CHI_SQUARE * stepCue.variance;
   const cues = isLasting || isSmall ? [axisCue, stepCue] : [axisCue];
-  return Math.hypot(rollRad, keepSignificant(combineEstimates(cues)), yawRad);
+  return getSignificantAngle([roll, combineEstimates(cues), yaw]);
 }
 
 /** The step in the phone's pitch against the road, whose slope changes at `a_vertical / v`. */
@@ -71,13 +83,12 @@ function measurePitchStep(before, after, ridingBlocks, position) {
   const verticalBiasMps2 = getMean(surroundings.map(getVerticalMps2));
   let slopeRad = 0;
   const pitches = blocks.map((block, index) => {
-    const { forward } = (start + index < position ? before : after).axes;
+    const { forward, up } = (start + index < position ? before : after).axes;
     const steadyForce = addScaled(block.force, forward, -block.forwardMps2);
     const slopeChangeRad = (getVerticalMps2(block) - verticalBiasMps2) / block.speedMps;
     slopeRad += slopeChangeRad;
-    // The up axis of `before` carries the cornering load, which must not count as tilt.
+    // The cornering load acts along the bike's up axis, and must not count as tilt.
     const loadMps2 = GRAVITY_MPS2 * (1 / Math.cos(block.leanRad) - 1);
-    const { up } = (start + index < position ? before : after).axes;
     const tiltRad = dot(addScaled(steadyForce, up, -loadMps2), before.axes.forward) / GRAVITY_MPS2;
     return slopeRad - slopeChangeRad / 2 - tiltRad;
   });
@@ -95,8 +106,4 @@ function measurePitchStep(before, after, ridingBlocks, position) {
 function getVerticalMps2({ force, forwardMps2, speedMps, turnRate }) {
   const squaredVertical = getNorm(force) ** 2 - forwardMps2 ** 2 - (speedMps * turnRate) ** 2;
   return Math.sqrt(Math.max(0, squaredVertical)) - GRAVITY_MPS2;
-}
-
-function keepSignificant({ value, variance }) {
-  return value * value > MIN_Z_SCORE ** 2 * variance ? value : 0;
 }

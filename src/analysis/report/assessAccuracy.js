@@ -45,16 +45,21 @@ export function assessAccuracy(series, attitude, corners, calibrationConfidence)
 }
 
 function createKinematicLeanReader({ speedMps, length }, heading) {
+  const stepS = INTERVAL_S;
+  const gravityMps2 = GRAVITY_MPS2;
+  const degreesPerRadian = DEGREES_PER_RADIAN;
   return index => {
     const first = index > TURN_RATE_RADIUS ? index - TURN_RATE_RADIUS : 0;
     const last = index + TURN_RATE_RADIUS < length ? index + TURN_RATE_RADIUS : length - 1;
-    const turnRate = (heading[first] - heading[last]) / ((last - first) * INTERVAL_S);
-    return Math.atan((speedMps[index] * turnRate) / GRAVITY_MPS2) * DEGREES_PER_RADIAN;
+    const turnRate = (heading[first] - heading[last]) / ((last - first) * stepS);
+    return Math.atan((speedMps[index] * turnRate) / gravityMps2) * degreesPerRadian;
   };
 }
 
 function compareLeans(series, corners, getKinematicLean) {
   const { leanDeg, flags } = series;
+  const excludedFlags = NO_RIDING_LEAN_MASK;
+  const toleranceDeg = LEAN_AGREEMENT_TOLERANCE_DEG;
   let count = 0;
   let agreeingCount = 0;
   let differenceSum = 0;
@@ -64,12 +69,12 @@ function compareLeans(series, corners, getKinematicLean) {
   for (const corner of corners) {
     const last = getPositionAt(series, corner.endT);
     for (let index = Math.ceil(getPositionAt(series, corner.startT)); index <= last; index++) {
-      if (!(flags[index] & NO_RIDING_LEAN_MASK)) {
+      if (!(flags[index] & excludedFlags)) {
         const lean = leanDeg[index];
         const kinematic = getKinematicLean(index);
         const differenceDeg = Math.abs(lean - kinematic);
         count++;
-        agreeingCount += differenceDeg <= LEAN_AGREEMENT_TOLERANCE_DEG ? 1 : 0;
+        agreeingCount += differenceDeg <= toleranceDeg ? 1 : 0;
         differenceSum += differenceDeg;
         leanSquares += lean * lean;
         products += lean * kinematic;

@@ -1,5 +1,5 @@
 import { getTimeAt } from '../events/eventSpans';
-import { countFlags, mergeRanges } from '../math/ranges';
+import { countFlags, uniteRanges } from '../math/ranges';
 import { SERIES_FLAGS } from '../seriesFlags';
 import { MIN_CALIBRATION_CONFIDENCE } from '../thresholds';
 
@@ -46,8 +46,5 @@ function joinSensorGaps({ startT, intervalMs, length }, { sensorGaps, recorderGa
       end: Math.min(length, Math.ceil((gap.endT - startT) / intervalMs)),
     }))
     .filter(range => range.end > range.start);
-  return mergeRanges(
-    [...sensorGaps, ...recorded].sort((first, second) => first.start - second.start),
-    (previous, next) => next.start <= previous.end,
-  );
+  return uniteRanges([...sensorGaps, ...recorded]);
 }

@@ -12,7 +12,9 @@ import { SERIES_FLAGS } from '../seriesFlags';
 const MIN_MOVING_SPEED_MPS = 0.7;
 /** Time constant with which the path follows the fixes. */
 const FIX_SMOOTHING_S = 1.5;
-const BOTH_GAPS = SERIES_FLAGS.GPS_GAP | SERIES_FLAGS.SENSOR_GAP;
+const { GPS_GAP, SENSOR_GAP } = SERIES_FLAGS;
+const BOTH_GAPS = GPS_GAP | SENSOR_GAP;
+const LATITUDE_PER_METER = 1 / METERS_PER_LATITUDE_DEGREE;
 
 /**
  * Dead-reckons the path and ties it to the fixes, so that it curves between them and in tunnels.
@@ -58,7 +60,7 @@ export function buildPath({ startT, length, fixes }, { speed, heading, intervals
       const offsetNorthM = northM[sample] + northOriginM + northSlope * elapsed;
       const longitude =
         originLon + (eastM[sample] + eastOriginM + eastSlope * elapsed) * lonPerMeter;
-      lat[sample] = originLat + offsetNorthM / METERS_PER_LATITUDE_DEGREE;
+      lat[sample] = originLat + offsetNorthM * LATITUDE_PER_METER;
       lon[sample] = longitude >= 180 || longitude < -180 ? wrapDegrees(longitude) : longitude;
     }
   });
@@ -76,13 +78,13 @@ function deadReckon(speed, heading, flags, fixPositions) {
   let east = 0;
   let north = 0;
   let distance = 0;
+  const stepS = INTERVAL_S;
   for (let index = 1; index < length; index++) {
     const speedMps = (speed[index - 1] + speed[index]) / 2;
     const gapFlags = flags[index] & BOTH_GAPS;
-    const isUnbounded =
-      gapFlags & SERIES_FLAGS.GPS_GAP && (index < firstPosition || index > lastPosition);
+    const isUnbounded = gapFlags & GPS_GAP && (index < firstPosition || index > lastPosition);
     if (speedMps > MIN_MOVING_SPEED_MPS && !isUnbounded) {
-      const stepM = speedMps * INTERVAL_S;
+      const stepM = speedMps * stepS;
       distance += stepM;
       if (gapFlags !== BOTH_GAPS) {
         east -= stepM * Math.sin(heading[index]);

@@ -1,7 +1,7 @@
 import { DEGREES_PER_RADIAN } from '../../geo/geodesy';
 import { BINS_PER_BLOCK, GRAVITY_MPS2, INTERVAL_MS, INTERVAL_S } from '../constants';
 import { computeMovingAverage, smoothPreservingPeaks } from '../math/filters';
-import { setFlags } from '../math/ranges';
+import { findRangesBelow, setFlags } from '../math/ranges';
 import { clamp, getQuantile } from '../math/statistics';
 import { SERIES_FLAGS } from '../seriesFlags';
 import { MAX_RIDING_LEAN_DEG, MIN_GPS_GAP_MS, MIN_RIDING_SPEED_MPS } from '../thresholds';
@@ -42,16 +42,17 @@ export function buildSeries(input, attitude, spans) {
   const leanDeg = smoothPreservingPeaks(attitude.roll);
   const speedMps = computeMovingAverage(attitude.speed, 1);
   const flags = new Uint8Array(length);
+  const degreesPerRadian = DEGREES_PER_RADIAN;
+  const maxLeanDeg = MAX_RIDING_LEAN_DEG;
   for (let index = 0; index < length; index++) {
-    const lean = leanDeg[index] * DEGREES_PER_RADIAN;
-    leanDeg[index] = lean;
-    if (lean > MAX_RIDING_LEAN_DEG || lean < -MAX_RIDING_LEAN_DEG) {
-      leanDeg[index] = Math.sign(lean) * MAX_RIDING_LEAN_DEG;
+    const lean = (leanDeg[index] *= degreesPerRadian);
+    if (lean > maxLeanDeg || lean < -maxLeanDeg) {
+      leanDeg[index] = Math.sign(lean) * maxLeanDeg;
       setFlags(flags, { start: index, end: index + 1 }, LEAN_UNRELIABLE, DISTURBANCE_MARGIN);
     }
-    if (speedMps[index] < MIN_RIDING_SPEED_MPS) {
-      flags[index] |= NOT_RIDING;
-    }
+  }
+  for (const range of findRangesBelow(speedMps, MIN_RIDING_SPEED_MPS)) {
+    setFlags(flags, range, NOT_RIDING);
   }
   flagSpans(flags, spans, attitude.disturbedRanges);
 
@@ -98,7 +99,7 @@ function differentiateSpeed(speedMps, blocks) {
   const radius = noise > HIGH_FORWARD_NOISE ? 3 : 2;
   const accelerationG = new Float32Array(speedMps.length);
   const factor = 1 / (2 * radius * INTERVAL_S * GRAVITY_MPS2);
-  for (let index = radius; index < speedMps.length - radius; index++) {
+  for (let index = speedMps.length - radius - 1; index >= radius; index--) {
     accelerationG[index] = (speedMps[index + radius] - speedMps[index - radius]) * factor;
   }
   return accelerationG;

@@ -3,6 +3,8 @@ import { getTimeAt } from '../events/eventSpans';
 import { NO_RIDING_LEAN_MASK, SERIES_FLAGS } from '../seriesFlags';
 import { LEAN_BAND_COUNT, LEAN_BAND_WIDTH_DEG } from '../thresholds';
 
+const { GPS_GAP, NOT_RIDING } = SERIES_FLAGS;
+
 /** Totals, maxima and time per lean band, from riding samples only. */
 export function summarizeRide(series) {
   const { length, leanDeg, speedMps, flags } = series;
@@ -10,25 +12,29 @@ export function summarizeRide(series) {
   const rightCounts = new Array(LEAN_BAND_COUNT).fill(0);
   const left = { leanDeg: 0, index: -1 };
   const right = { leanDeg: 0, index: -1 };
+  const excludedFlags = NO_RIDING_LEAN_MASK;
+  const bandWidthDeg = LEAN_BAND_WIDTH_DEG;
+  const lastBand = LEAN_BAND_COUNT - 1;
   let firstRiding = -1;
   let lastRiding = -1;
   let ridingCount = 0;
   let maxSpeedMps = 0;
   for (let index = 0; index < length; index++) {
     const sampleFlags = flags[index];
-    if (!(sampleFlags & SERIES_FLAGS.NOT_RIDING)) {
+    if (!(sampleFlags & NOT_RIDING)) {
       firstRiding = firstRiding < 0 ? index : firstRiding;
       lastRiding = index;
       ridingCount++;
     }
-    if (speedMps[index] > maxSpeedMps && !(sampleFlags & SERIES_FLAGS.GPS_GAP)) {
+    if (speedMps[index] > maxSpeedMps && !(sampleFlags & GPS_GAP)) {
       maxSpeedMps = speedMps[index];
     }
-    if (!(sampleFlags & NO_RIDING_LEAN_MASK)) {
-      const isLeft = leanDeg[index] < 0;
-      const magnitudeDeg = isLeft ? -leanDeg[index] : leanDeg[index];
-      const band = Math.floor(magnitudeDeg / LEAN_BAND_WIDTH_DEG);
-      (isLeft ? leftCounts : rightCounts)[band < LEAN_BAND_COUNT ? band : LEAN_BAND_COUNT - 1]++;
+    if (!(sampleFlags & excludedFlags)) {
+      const lean = leanDeg[index];
+      const isLeft = lean < 0;
+      const magnitudeDeg = isLeft ? -lean : lean;
+      const band = (magnitudeDeg / bandWidthDeg) | 0;
+      (isLeft ? leftCounts : rightCounts)[band < lastBand ? band : lastBand]++;
       const peak = isLeft ? left : right;
       if (magnitudeDeg > peak.leanDeg) {
         peak.leanDeg = magnitudeDeg;
@@ -56,7 +62,7 @@ export function summarizeRide(series) {
       maxLeanRightT: getTime(right.index),
     },
     leanBands: {
-      bandWidthDeg: LEAN_BAND_WIDTH_DEG,
+      bandWidthDeg,
       leftS: leftCounts.map(toSeconds),
       rightS: rightCounts.map(toSeconds),
     },
