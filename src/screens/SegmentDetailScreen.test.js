@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { pressButton, renderApp } from '../../test/renderApp';
 import { createServicesWithPasses, renderSegmentScreen } from '../../test/renderSegmentScreen';
 
@@ -11,7 +11,10 @@ const PASSES = [
 const renderDetail = async passes =>
   renderSegmentScreen('SegmentDetail', await createServicesWithPasses(passes));
 
-const findPassRow = name => screen.findByRole('button', { name });
+async function findPassRow(rideName) {
+  const rows = await screen.findAllByHintText(/Opens this pass/);
+  return rows.find(row => within(row).queryByText(rideName));
+}
 
 async function toggleCounted() {
   const toggle = await screen.findByRole('switch', { name: /Count towards bests/ });
@@ -21,8 +24,8 @@ async function toggleCounted() {
 test('marks the passes that hold the bests', async () => {
   await renderDetail(PASSES);
 
-  expect(await findPassRow(/^Lake loop.*Best lean.*34°/)).toBeOnTheScreen();
-  expect(await findPassRow(/^Evening ride.*Best apex speed.*72\skm\/h/)).toBeOnTheScreen();
+  expect(await findPassRow('Lake loop')).toHaveTextContent(/Best lean.*34°/);
+  expect(await findPassRow('Evening ride')).toHaveTextContent(/Best apex speed.*72\skm\/h/);
 });
 
 test('shows how much the passes vary', async () => {
@@ -46,10 +49,11 @@ test('moves the best to another pass when its pass is left out', async () => {
   await pressButton(/^Options for Lake loop/);
 
   await toggleCounted();
+  await screen.findByRole('switch', { checked: false });
   await pressButton('Done');
 
-  expect(await findPassRow(/^Lake loop.*Left out of bests/)).toBeOnTheScreen();
-  expect(await findPassRow(/^Evening ride.*Best lean/)).toBeOnTheScreen();
+  expect(await findPassRow('Lake loop')).toHaveTextContent(/Left out of bests/);
+  expect(await findPassRow('Evening ride')).toHaveTextContent(/Best lean/);
 });
 
 test('gives the best back to a pass that is counted again', async () => {
@@ -59,9 +63,10 @@ test('gives the best back to a pass that is counted again', async () => {
   await screen.findByRole('switch', { checked: false });
 
   await toggleCounted();
+  await screen.findByRole('switch', { checked: true });
   await pressButton('Done');
 
-  expect(await findPassRow(/^Lake loop.*Best lean/)).toBeOnTheScreen();
+  expect(await findPassRow('Lake loop')).toHaveTextContent(/Best lean/);
 });
 
 test('shows that an exclusion could not be saved', async () => {

@@ -36,8 +36,9 @@ test('invites a rider without rides to record one', async () => {
 test('opens on the corners ridden twice or more', async () => {
   await openCornersTab(PASSES);
 
-  const name = /^Right bend.*Lake loop, km\s12\.4.*2 passes.*34°.*72\skm\/h$/;
-  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: '2 passes' })).toHaveTextContent(
+    /^Right bend.*Lake loop, km\s12\.4.*2 passes.*34°.*72\skm\/h$/,
+  );
   expect(screen.queryByText('Left hairpin')).toBeNull();
 });
 
