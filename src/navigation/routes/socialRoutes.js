@@ -1,1 +1,3 @@
-export const socialRoutes = [];
+import { SharedRideScreen } from '../../screens/SharedRideScreen';
+
+export const socialRoutes = [{ name: 'SharedRide', component: SharedRideScreen, isDark: true }];
