@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../data/settings';
+import { BrakingZoneReview } from './BrakingZoneDetail/BrakingZoneReview';
+import { EventDetailFrame } from './EventDetail/EventDetailFrame';
+import { getContextSpan } from './EventDetail/eventSeries';
+import { formatLocation } from './EventDetail/eventText';
+import { joinPhrases } from './SegmentList/describeSegment';
+
+const BRAKING_ZONE_TYPE = {
+  listName: 'brakingZones',
+  paramName: 'brakingZoneId',
+  textKey: 'braking',
+  getSpan: getContextSpan,
+};
+
+export function BrakingZoneDetailScreen() {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+
+  function getSubtitle(zone) {
+    const trailBraking = zone.trailBraked
+      ? t('review.trailBrakedFor', { duration: formatter.formatSeconds(zone.overlapS).text })
+      : t('review.braking.notTrailBraked');
+    return joinPhrases(trailBraking, formatLocation(zone, formatter));
+  }
+
+  return (
+    <EventDetailFrame eventType={BRAKING_ZONE_TYPE} getSubtitle={getSubtitle}>
+      {page => <BrakingZoneReview page={page} />}
+    </EventDetailFrame>
+  );
+}
