@@ -3,27 +3,17 @@ CREATE TABLE shared_rides (
     id uuid PRIMARY KEY,
     owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
     created_at timestamptz NOT NULL,
-    started_at_ms bigint NOT NULL,
-    ended_at_ms bigint NOT NULL,
-    distance_m double precision NOT NULL,
-    duration_s double precision NOT NULL,
-    max_speed_mps double precision NOT NULL,
-    max_lean_left_deg double precision NOT NULL,
-    max_lean_right_deg double precision NOT NULL,
-    accuracy_score double precision NOT NULL,
-    corner_count integer NOT NULL,
     size_bytes integer NOT NULL,
-    firm_mount boolean NOT NULL,
-    name text NOT NULL,
-    max_lean_left_at json,
-    max_lean_right_at json
+    -- The version of the JSON here and in shared_ride_contents.
+    format_version integer NOT NULL,
+    -- No query reads its fields, and lists send it without decoding it.
+    summary json NOT NULL
 );
 CREATE INDEX shared_rides_owner ON shared_rides (owner_id, created_at, id);
 
 -- A table of its own keeps the rows that lists read narrow.
 CREATE TABLE shared_ride_contents (
     shared_ride_id uuid PRIMARY KEY REFERENCES shared_rides ON DELETE CASCADE,
-    format_version integer NOT NULL,
     upload_hash bytea NOT NULL,
     track json NOT NULL,
     corners json NOT NULL

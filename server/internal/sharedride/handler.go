@@ -72,13 +72,13 @@ func (h *Handler) createRide(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	content, err := input.encodeContent()
+	encoded, err := input.encode()
 	if err != nil {
 		return err
 	}
 	var response rideResponse
 	err = h.DB.WithContext(c.UserContext()).Transaction(func(tx *gorm.DB) error {
-		ride, isNew, err := h.storeUpload(tx, session.GetCurrent(c).AccountID, input, content)
+		ride, isNew, err := h.storeUpload(tx, session.GetCurrent(c).AccountID, encoded)
 		if err != nil {
 			return err
 		}

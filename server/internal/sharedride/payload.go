@@ -8,8 +8,7 @@ import (
 
 // Required numbers are pointers, so that validation can tell a missing field from zero.
 
-// Summary is the uploaded summary, and its columns in shared_rides.
-type Summary struct {
+type rideSummary struct {
 	Name            string    `json:"name" validate:"required,max=200"`
 	StartedAtMs     *int64    `json:"startedAt" validate:"required,epoch_ms"`
 	EndedAtMs       *int64    `json:"endedAt" validate:"required,epoch_ms,gtefield=StartedAtMs"`
@@ -18,8 +17,8 @@ type Summary struct {
 	MaxSpeedMps     *float64  `json:"maxSpeedMps" validate:"required,speed_mps"`
 	MaxLeanLeftDeg  *float64  `json:"maxLeanLeftDeg" validate:"required,lean_magnitude"`
 	MaxLeanRightDeg *float64  `json:"maxLeanRightDeg" validate:"required,lean_magnitude"`
-	MaxLeanLeftAt   *position `json:"maxLeanLeftAt" gorm:"serializer:json"`
-	MaxLeanRightAt  *position `json:"maxLeanRightAt" gorm:"serializer:json"`
+	MaxLeanLeftAt   *position `json:"maxLeanLeftAt"`
+	MaxLeanRightAt  *position `json:"maxLeanRightAt"`
 	FirmMount       *bool     `json:"firmMount" validate:"required"`
 	AccuracyScore   *float64  `json:"accuracyScore" validate:"required,min=0,max=100"`
 }

@@ -13,26 +13,25 @@ import (
 	"tornante.app/server/internal/api"
 )
 
-// contentFormatVersion is the version of the JSON in shared_ride_contents.
-const contentFormatVersion = 1
+// formatVersion is the version of the stored summary, track and corners JSON.
+const formatVersion = 1
 
 type sharedRide struct {
-	ID          uuid.UUID
-	OwnerID     uuid.UUID
-	Summary     Summary `gorm:"embedded"`
-	CornerCount int
-	SizeBytes   int64
-	CreatedAt   time.Time
+	ID            uuid.UUID
+	OwnerID       uuid.UUID
+	FormatVersion int
+	Summary       []byte
+	SizeBytes     int64
+	CreatedAt     time.Time
 	// OwnerHandle is joined by selectRides.
 	OwnerHandle string `gorm:"->"`
 }
 
 type sharedRideContent struct {
-	SharedRideID  uuid.UUID
-	FormatVersion int
-	UploadHash    []byte
-	Track         []byte
-	Corners       []byte
+	SharedRideID uuid.UUID
+	UploadHash   []byte
+	Track        []byte
+	Corners      []byte
 }
 
 // sharedRideGrant lets one recipient read one ride for as long as the friendship row exists.
@@ -43,8 +42,8 @@ type sharedRideGrant struct {
 	CreatedAt    time.Time
 }
 
-type summaryResponse struct {
-	Summary
+type storedSummary struct {
+	rideSummary
 	CornerCount int `json:"cornerCount"`
 }
 
@@ -52,7 +51,7 @@ type summaryResponse struct {
 type rideResponse struct {
 	ID         uuid.UUID       `json:"id"`
 	Owner      account.User    `json:"owner"`
-	Summary    summaryResponse `json:"summary"`
+	Summary    json.RawMessage `json:"summary"`
 	CreatedAt  int64           `json:"createdAt"`
 	Recipients []account.User  `json:"recipients,omitzero"`
 	Track      json.RawMessage `json:"track,omitzero"`
@@ -68,14 +67,14 @@ func (r sharedRide) toResponse() rideResponse {
 	return rideResponse{
 		ID:        r.ID,
 		Owner:     account.User{ID: r.OwnerID, Handle: r.OwnerHandle},
-		Summary:   summaryResponse{Summary: r.Summary, CornerCount: r.CornerCount},
+		Summary:   r.Summary,
 		CreatedAt: r.CreatedAt.UnixMilli(),
 	}
 }
 
 func selectRides(db *gorm.DB) *gorm.DB {
 	return db.Model(&sharedRide{}).
-		Select("shared_rides.*, owners.handle AS owner_handle").
+		Select("shared_rides.id, owner_id, summary, shared_rides.created_at, owners.handle AS owner_handle").
 		Joins("JOIN accounts owners ON owners.id = shared_rides.owner_id")
 }
 

@@ -26,53 +26,57 @@ var (
 		"You have no room left for shared rides. Stop sharing some older rides, then try again.")
 )
 
-// encodeContent re-encodes the validated values, so that nothing else from the request is stored.
-func (u upload) encodeContent() (sharedRideContent, error) {
+// encodedUpload is an upload in its stored form.
+type encodedUpload struct {
+	recipientIDs []uuid.UUID
+	summary      []byte
+	content      sharedRideContent
+}
+
+// encode re-encodes the validated values, so that nothing else from the request is stored.
+func (u upload) encode() (encodedUpload, error) {
+	summary, summaryErr := json.Marshal(storedSummary{rideSummary: u.Summary, CornerCount: len(u.Corners)})
 	track, trackErr := json.Marshal(u.Track)
 	corners, cornersErr := json.Marshal(u.Corners)
-	header, headerErr := json.Marshal([]any{u.RecipientIDs, u.Summary})
-	if err := errors.Join(trackErr, cornersErr, headerErr); err != nil {
-		return sharedRideContent{}, fmt.Errorf("encode upload: %w", err)
+	if err := errors.Join(summaryErr, trackErr, cornersErr); err != nil {
+		return encodedUpload{}, fmt.Errorf("encode upload: %w", err)
 	}
 	digest := sha256.New()
-	for _, part := range [][]byte{header, track, corners} {
-		digest.Write(part)
-	}
-	return sharedRideContent{
-		SharedRideID: u.ID, FormatVersion: contentFormatVersion, UploadHash: digest.Sum(nil), Track: track, Corners: corners,
-	}, nil
+	fmt.Fprintf(digest, "%s%s%s%s", u.RecipientIDs, summary, track, corners)
+	content := sharedRideContent{SharedRideID: u.ID, UploadHash: digest.Sum(nil), Track: track, Corners: corners}
+	return encodedUpload{recipientIDs: u.RecipientIDs, summary: summary, content: content}, nil
 }
 
 // storeUpload returns the stored ride, and false if the same upload was stored before.
-func (h *Handler) storeUpload(tx *gorm.DB, ownerID uuid.UUID, input upload, content sharedRideContent) (sharedRide, bool, error) {
+func (h *Handler) storeUpload(tx *gorm.DB, ownerID uuid.UUID, input encodedUpload) (sharedRide, bool, error) {
 	// The lock makes concurrent retries and the storage check run one at a time.
 	owner, err := account.LockCaller(tx, ownerID)
 	if err != nil {
 		return sharedRide{}, false, err
 	}
-	existing, err := findSameUpload(tx, ownerID, content)
+	existing, err := findSameUpload(tx, ownerID, input.content)
 	if !errors.Is(err, gorm.ErrRecordNotFound) {
 		return existing, false, err
 	}
 
-	friendships, err := friendship.LockAccepted(tx, ownerID, input.RecipientIDs)
+	friendships, err := friendship.LockAccepted(tx, ownerID, input.recipientIDs)
 	if err != nil {
 		return sharedRide{}, false, err
 	}
-	if len(friendships) != len(input.RecipientIDs) {
+	if len(friendships) != len(input.recipientIDs) {
 		return sharedRide{}, false, errRecipientNotFriend
 	}
 	ride := sharedRide{
-		ID: input.ID, OwnerID: ownerID, OwnerHandle: owner.Handle, Summary: input.Summary,
-		CornerCount: len(input.Corners), SizeBytes: int64(len(content.Track) + len(content.Corners)), CreatedAt: tx.NowFunc(),
+		ID: input.content.SharedRideID, OwnerID: ownerID, OwnerHandle: owner.Handle, CreatedAt: tx.NowFunc(),
+		FormatVersion: formatVersion, Summary: input.summary, SizeBytes: int64(len(input.content.Track) + len(input.content.Corners)),
 	}
 	if err := h.checkStorageLimit(tx, ride); err != nil {
 		return sharedRide{}, false, err
 	}
-	if err := insertRide(tx, ride, content, friendships); err != nil {
+	if err := insertRide(tx, ride, input.content, friendships); err != nil {
 		return sharedRide{}, false, err
 	}
-	return ride, true, events.Publish(tx, append([]uuid.UUID{ownerID}, input.RecipientIDs...), events.SharedRidesChanged)
+	return ride, true, events.Publish(tx, append([]uuid.UUID{ownerID}, input.recipientIDs...), events.SharedRidesChanged)
 }
 
 // findSameUpload returns gorm.ErrRecordNotFound if the owner has no ride with this id.

@@ -45,7 +45,7 @@ var uploadValidator = newUploadValidator()
 type upload struct {
 	ID           uuid.UUID      `json:"id"`
 	RecipientIDs []uuid.UUID    `json:"recipientIds"`
-	Summary      Summary        `json:"summary"`
+	Summary      rideSummary    `json:"summary"`
 	Track        []trackSection `json:"track" validate:"min=1,dive"`
 	Corners      []corner       `json:"corners" validate:"dive"`
 }
@@ -54,7 +54,7 @@ func parseUpload(c *fiber.Ctx) (upload, error) {
 	var body struct {
 		ID           string          `json:"id"`
 		RecipientIDs json.RawMessage `json:"recipientIds"`
-		Summary      Summary         `json:"summary"`
+		Summary      rideSummary     `json:"summary"`
 		Track        json.RawMessage `json:"track"`
 		Corners      json.RawMessage `json:"corners"`
 	}
