@@ -3,6 +3,14 @@ import { writeStoredAccount } from '../storage/accountStorage';
 import { endSession, serverApi } from './serverApi';
 import { sessionSlice } from './session';
 
+/** Caches the account that a mutation returns, so that the screen need not wait for the refetch. */
+async function updateCachedAccount(_, { dispatch, queryFulfilled }) {
+  const [{ value: result }] = await Promise.allSettled([queryFulfilled]);
+  if (result) {
+    dispatch(serverApi.util.updateQueryData('getAccount', undefined, () => result.data));
+  }
+}
+
 const accountApi = serverApi.injectEndpoints({
   endpoints: builder => ({
     getAccount: builder.query({
@@ -11,10 +19,12 @@ const accountApi = serverApi.injectEndpoints({
     }),
     setEmail: builder.mutation({
       query: body => apiClient => apiClient.setEmail(body),
+      onQueryStarted: updateCachedAccount,
       invalidatesTags: ['Account'],
     }),
     confirmEmail: builder.mutation({
       query: body => apiClient => apiClient.confirmEmail(body),
+      onQueryStarted: updateCachedAccount,
       invalidatesTags: ['Account'],
     }),
     requestPasswordReset: builder.mutation({

@@ -9,6 +9,25 @@ function groupFriendships(friendships) {
   };
 }
 
+/**
+ * Applies a mutation's response to the cached list, so that its row changes without waiting for the
+ * refetch. A deletion has no response, and its argument is the friendship's id.
+ */
+async function updateCachedFriendships(argument, { dispatch, queryFulfilled }) {
+  const [{ value: result }] = await Promise.allSettled([queryFulfilled]);
+  if (!result) {
+    return;
+  }
+  const changedId = result.data?.id ?? argument;
+  const replaceFriendship = groups => {
+    const others = Object.values(groups)
+      .flat()
+      .filter(({ id }) => id !== changedId);
+    return groupFriendships(result.data ? [result.data, ...others] : others);
+  };
+  dispatch(serverApi.util.updateQueryData('listFriendships', undefined, replaceFriendship));
+}
+
 const friendshipsApi = serverApi.injectEndpoints({
   endpoints: builder => ({
     /** `{friends, incoming, outgoing}`: friends by handle, requests newest first. */
@@ -20,17 +39,21 @@ const friendshipsApi = serverApi.injectEndpoints({
     searchUsers: builder.query({
       query: handle => apiClient => apiClient.searchUsers(handle),
       transformResponse: ({ items }) => items,
+      providesTags: ['Friendships'],
     }),
     createFriendship: builder.mutation({
       query: toUserId => apiClient => apiClient.createFriendship(toUserId),
+      onQueryStarted: updateCachedFriendships,
       invalidatesTags: ['Friendships'],
     }),
     answerFriendship: builder.mutation({
       query: answer => apiClient => apiClient.answerFriendship(answer),
+      onQueryStarted: updateCachedFriendships,
       invalidatesTags: ['Friendships'],
     }),
     deleteFriendship: builder.mutation({
       query: id => apiClient => apiClient.deleteFriendship(id),
+      onQueryStarted: updateCachedFriendships,
       invalidatesTags: ['Friendships', 'SharedRides'],
     }),
   }),

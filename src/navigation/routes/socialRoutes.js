@@ -1,3 +1,7 @@
+import { AccountScreen } from '../../screens/AccountScreen';
 import { SharedRideScreen } from '../../screens/SharedRideScreen';
 
-export const socialRoutes = [{ name: 'SharedRide', component: SharedRideScreen, isDark: true }];
+export const socialRoutes = [
+  { name: 'Account', component: AccountScreen },
+  { name: 'SharedRide', component: SharedRideScreen, isDark: true },
+];

@@ -15,7 +15,7 @@ export function SharedCornerRow({ corner, number, isSelected, onPress }) {
   const { t } = useTranslation();
   const { formatAngle, formatSpeed } = useFormatter();
   const Icon = DIRECTION_ICONS[corner.direction];
-  const color = getLeanColor(corner.maxLeanDeg);
+  const color = getLeanColor(Math.round(corner.maxLeanDeg));
 
   return (
     <Card
