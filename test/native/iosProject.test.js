@@ -120,6 +120,17 @@ describe('Info.plist', () => {
     });
   });
 
+  test('names a scene delegate that the app defines, as the iOS 27 SDK requires', () => {
+    const [scene] =
+      infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication;
+    const className = scene.UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+
+    expect(readText(`ios/Tornante/${className}.swift`)).toContain(
+      `class ${className}: UIResponder, UIWindowSceneDelegate`,
+    );
+  });
+
   test('keeps AsyncStorage out of iCloud backup', () => {
     expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
   });
