@@ -1,6 +1,7 @@
 import { ANALYSIS_VERSION } from './analysisVersion';
 import { estimateAttitude } from './attitude/estimateAttitude';
 import { buildTrack } from './buildTrack';
+import { BINS_PER_BLOCK } from './constants';
 import { detectBrakingZones } from './events/detectBrakingZones';
 import { detectCorners } from './events/detectCorners';
 import { detectWheelies } from './events/detectWheelies';
@@ -100,7 +101,9 @@ async function runPipeline(unalignedInput, recorderGaps, firmMount, reportProgre
   await reportProgress(0.9);
 
   const corners = detectCorners(series, attitude.heading);
-  const brakingZones = detectBrakingZones(series, corners);
+  const getForwardNoise = sample =>
+    attitude.blocks[Math.floor(sample / BINS_PER_BLOCK)].forwardNoise;
+  const brakingZones = detectBrakingZones(series, corners, getForwardNoise);
   const wheelies = firmMount ? detectWheelies(series, attitude, input) : [];
   await reportProgress(0.95);
 

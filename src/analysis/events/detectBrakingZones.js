@@ -1,4 +1,4 @@
-import { INTERVAL_MS } from '../constants';
+import { GRAVITY_MPS2, INTERVAL_MS } from '../constants';
 import { interpolateAt } from '../math/filters';
 import { countFlags, findMaxIndex, findRangesBelow, mergeRanges, setFlags } from '../math/ranges';
 import { SERIES_FLAGS } from '../seriesFlags';
@@ -15,15 +15,20 @@ const MIN_DIP_DECELERATION_G = 0.13;
 const MAX_DIP_SAMPLES = 15;
 /** No road tire decelerates harder: beyond this it is a crash or a GNSS fault. */
 const MAX_DECELERATION_G = 1.8;
+/** Under vibration, a zone's loss of speed must exceed the minimum by this many deviations. */
+const MIN_Z_SCORE = 2;
+const MAX_SPEED_MARGIN_MPS = 1;
+const MIN_SPEED_LOSS_MPS = (BRAKING_DECELERATION_G * GRAVITY_MPS2 * MIN_BRAKING_DURATION_MS) / 1000;
 /** A zone belongs to the corner that it overlaps, or that starts this soon after it. */
 const MAX_CORNER_DELAY_MS = 3000;
 
 /**
  * Finds the braking zones, sets the `BRAKING` flag over them, and sets `brakingZoneId` on `corners`.
  *
+ * @param {(sample: number) => number} getForwardNoise The accelerometer's density, (m/s²)²·s.
  * @returns {object[]} The zones in time order.
  */
-export function detectBrakingZones(series, corners) {
+export function detectBrakingZones(series, corners, getForwardNoise) {
   const { accelerationG } = series;
   const getDeceleration = index => -accelerationG[index];
   const ranges = mergeRanges(
@@ -40,7 +45,7 @@ export function detectBrakingZones(series, corners) {
       ...findCrossings(series, range, getDeceleration, BRAKING_DECELERATION_G),
       peakDecelG: getDeceleration(findMaxIndex(range, getDeceleration)),
     }))
-    .filter(span => isBrakingZone(series, span));
+    .filter(span => isBrakingZone(series, span, getForwardNoise(span.start)));
   spans.forEach(span => setFlags(series.flags, span, SERIES_FLAGS.BRAKING));
 
   const zones = spans.map((span, id) => describeZone(series, span, id));
@@ -48,12 +53,16 @@ export function detectBrakingZones(series, corners) {
   return zones;
 }
 
-function isBrakingZone({ flags, speedMps }, span) {
+function isBrakingZone({ flags, speedMps }, span, forwardNoise) {
+  const lossMps =
+    interpolateAt(speedMps, span.startPosition) - interpolateAt(speedMps, span.endPosition);
+  const marginMps = Math.min(MAX_SPEED_MARGIN_MPS, MIN_Z_SCORE * Math.sqrt(forwardNoise));
   const isUnobserved =
     countFlags(flags, span, SERIES_FLAGS.GPS_GAP) > 0 &&
     countFlags(flags, span, SERIES_FLAGS.SENSOR_GAP | SERIES_FLAGS.LEAN_UNRELIABLE) > 0;
   return (
     (span.endPosition - span.startPosition) * INTERVAL_MS >= MIN_BRAKING_DURATION_MS &&
+    lossMps >= MIN_SPEED_LOSS_MPS + marginMps &&
     speedMps[span.start] > MIN_RIDING_SPEED_MPS &&
     span.peakDecelG < MAX_DECELERATION_G &&
     !isUnobserved

@@ -8,8 +8,9 @@ const TYPICAL_OFFSET_MS = 500;
 const MAX_OFFSET_BINS = 60;
 const MAX_SAMPLE_COUNT = 60;
 const MIN_TURN_SPEED_MPS = 4;
-/** Squared z-score that the best offset must reach to replace the typical one. */
-const MIN_SIGNIFICANCE = 20;
+const TYPICAL_DEVIATION_MS = 400;
+/** The score that an offset far from the typical one must win by: some shift always fits noise. */
+const MAX_PRIOR_PENALTY = 35;
 /** Turns that score this much settle the offset alone. */
 const DECISIVE_SIGNIFICANCE = 100;
 const MAX_SCANNED_FIX_COUNT = 1200;
@@ -51,13 +52,16 @@ export function estimateGnssOffset({ startT, length, force, rate, fixes }) {
   if (Math.max(...scores) < DECISIVE_SIGNIFICANCE) {
     scores = addSpeedScores(scores, selectSamples(accelerations), force);
   }
+  scores = scores.map((score, shift) => score - getPriorPenalty(shift));
   const best = findMaxIndex({ start: 1, end: scores.length - 1 }, index => scores[index]);
-  if (scores[best] < MIN_SIGNIFICANCE) {
-    return TYPICAL_OFFSET_MS;
-  }
   const curvature = 2 * scores[best] - scores[best - 1] - scores[best + 1];
   const fraction = curvature > 0 ? (scores[best + 1] - scores[best - 1]) / (2 * curvature) : 0;
   return (MAX_OFFSET_BINS - best - clamp(fraction, -1, 1)) * INTERVAL_MS;
+}
+
+function getPriorPenalty(shift) {
+  const offsetMs = (MAX_OFFSET_BINS - shift) * INTERVAL_MS;
+  return Math.min(MAX_PRIOR_PENALTY, ((offsetMs - TYPICAL_OFFSET_MS) / TYPICAL_DEVIATION_MS) ** 2);
 }
 
 function scoreTurns(samples, force, rate) {

@@ -9,7 +9,7 @@ import {
 import { createMountFitter } from './createMountFitter';
 import { detectMountChanges } from './detectMountChanges';
 
-/** A change is located to about this many blocks. */
+/** The filter needs this many blocks on each side of a change to settle. */
 const CHANGE_MARGIN_BLOCKS = 2;
 // Standard deviations of the axes at which the confidence is one half.
 const HALF_CONFIDENCE_UP_DEG = 2;
@@ -49,9 +49,9 @@ export function calibrateMount(blocks, length) {
   const marginBins = CHANGE_MARGIN_BLOCKS * BINS_PER_BLOCK;
   return {
     intervals,
-    changes: changes.map(({ position, angleRad }) => ({
-      start: Math.max(0, getBin(position - 1) + BINS_PER_BLOCK - marginBins),
-      end: Math.min(length, getBin(position) + marginBins),
+    changes: changes.map(({ earliest, latest, angleRad }) => ({
+      start: Math.max(0, getBin(earliest - 1) + BINS_PER_BLOCK - marginBins),
+      end: Math.min(length, getBin(latest) + marginBins),
       isMountMoved: angleRad * DEGREES_PER_RADIAN > MOUNT_MOVED_ANGLE_DEG,
     })),
   };

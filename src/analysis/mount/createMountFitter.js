@@ -15,6 +15,8 @@ const IMPLAUSIBLE_FORCE_WEIGHT = 0.02;
 const FULL_WEIGHT_SPEED_MPS = 12;
 /** A cue's ideal length is 1. A car's roll is far below this, and so is a cue that nothing excited. */
 const MIN_CUE_LENGTH = 0.35;
+const MAX_CUE_LENGTH = 2;
+const MAX_CUE_VARIANCE = (15 * RADIANS_PER_DEGREE) ** 2;
 /** Residuals of consecutive blocks are correlated, so they carry less information than their count. */
 const CORRELATION_FACTOR = 2;
 const CUE_MODEL_VARIANCE = RADIANS_PER_DEGREE ** 2;
@@ -53,6 +55,8 @@ export function createMountFitter(ridingBlocks) {
   });
   takeSnapshot();
 
+  // A range that shows no forward axis takes that of the whole ride.
+  const { forward } = fitMount(forceMoments, rateMoments, { x: 0, y: 1, z: 0 }).axes;
   return (start, end) => {
     const lastIndex =
       end < ridingBlocks.length ? Math.floor(end / FIT_STRIDE) : snapshots.length - 1;
@@ -61,15 +65,21 @@ export function createMountFitter(ridingBlocks) {
     return fitMount(
       subtractMoments(last.force, first.force),
       subtractMoments(last.rate, first.rate),
+      forward,
     );
   };
+}
+
+/** 0..1: how well the phone of a block at this speed shows the chassis's motion. */
+export function getSpeedWeight({ speedMps }) {
+  return Math.min(1, (speedMps / FULL_WEIGHT_SPEED_MPS) ** 2);
 }
 
 function addBlock(forceMoments, rateMoments, block) {
   const { force, rate, forwardMps2, turnRate, leanRad, leanRate } = block;
   const cosine = Math.cos(leanRad);
   const sine = Math.sin(leanRad);
-  const weight = Math.min(1, (block.speedMps / FULL_WEIGHT_SPEED_MPS) ** 2);
+  const weight = getSpeedWeight(block);
   addRow(
     forceMoments,
     [1, forwardMps2 * cosine, sine, force.x * cosine, force.y * cosine, force.z * cosine],
@@ -82,7 +92,7 @@ function addBlock(forceMoments, rateMoments, block) {
   );
 }
 
-function fitMount(forceMoments, rateMoments) {
+function fitMount(forceMoments, rateMoments, defaultForward) {
   const forceFit = fitVector(forceMoments, FORCE_RIDGES);
   const rateFit = fitVector(rateMoments, RATE_RIDGES);
   const gravity = forceFit.getCoefficient(0);
@@ -94,8 +104,11 @@ function fitMount(forceMoments, rateMoments) {
     y: 0,
     z: 0,
   });
-  const anyHorizontal = Math.abs(up.x) < 0.7 ? { x: 1, y: 0, z: 0 } : { x: 0, y: 1, z: 0 };
-  const axes = createAxes(up, cues.length > 0 ? forwardSum : anyHorizontal);
+  const hints = [forwardSum, defaultForward, { x: 1, y: 0, z: 0 }, { x: 0, y: 1, z: 0 }];
+  const axes = createAxes(
+    up,
+    hints.find(hint => getNorm(cross(up, hint)) > 0.3),
+  );
   return {
     axes,
     rateBias: rateFit.getCoefficient(0),
@@ -109,15 +122,19 @@ function fitMount(forceMoments, rateMoments) {
 function readForwardCue(fit, up) {
   const coefficient = fit.getCoefficient(FORWARD_REGRESSOR);
   const length = getNorm(cross(up, coefficient));
-  if (!(length > MIN_CUE_LENGTH)) {
+  if (!(length > MIN_CUE_LENGTH && length < MAX_CUE_LENGTH)) {
     return null;
   }
   const { forward, left } = createAxes(up, coefficient);
   const getVariance = axis =>
     fit.getVariance(FORWARD_REGRESSOR, axis) / length ** 2 + CUE_MODEL_VARIANCE;
+  const yawVariance = getVariance(left);
+  if (yawVariance > MAX_CUE_VARIANCE) {
+    return null;
+  }
   return {
     direction: forward,
-    yawVariance: getVariance(left),
+    yawVariance,
     elevation: { value: Math.atan2(dot(coefficient, up), length), variance: getVariance(up) },
   };
 }

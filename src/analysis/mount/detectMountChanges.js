@@ -1,8 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../../geo/geodesy';
-import { GRAVITY_MPS2 } from '../constants';
 import { findMaxIndex } from '../math/ranges';
-import { addScaled, dot, projectOnAxes } from '../math/vector';
 import { CALIBRATION_DURATION_S } from '../thresholds';
+import { locateMountChange } from './locateMountChange';
 import { compareFits, getSignificantAngle, measureMountChange } from './measureMountChange';
 
 const SHORT_WINDOW_BLOCKS = CALIBRATION_DURATION_S;
@@ -14,16 +13,12 @@ const MAX_VERIFICATION_BLOCKS = 180;
 const PITCH_SCORE_WEIGHT = 0.7;
 /** A smaller change is not recalibrated: a steady crosswind leans a bike by as much. */
 const MIN_CHANGE_ANGLE_RAD = 4 * RADIANS_PER_DEGREE;
-/** Typical misfit of one block, in m/s² and rad/s. Only their ratio matters. */
-const FORCE_MISFIT_MPS2 = 0.6;
-const RATE_MISFIT_RAD_PER_S = 0.05;
 
 /**
  * Finds where the phone turned in its mount. It compares the calibrations of the 30 s of riding
  * before and after each moment, locates each peak, and verifies it on longer windows.
  *
- * @returns {{position: number, angleRad: number}[]} `position` is the first of `ridingBlocks` with
- *   the new orientation.
+ * @returns {object[]} The results of `locateMountChange`, each with its `angleRad`.
  */
 export function detectMountChanges(ridingBlocks, fitRange) {
   // Most changes of pitch are the road's, and must not mask a change about another axis.
@@ -48,6 +43,7 @@ export function detectMountChanges(ridingBlocks, fitRange) {
       const before = fitRange(start, position - 1);
       const after = fitRange(position + 1, end);
       const isTooShort = Math.min(position - start, end - position) < MIN_SIDE_BLOCKS;
+      change.fits = { before, after };
       change.angleRad = isTooShort ? 0 : measureMountChange(before, after, ridingBlocks, position);
     }
   };
@@ -66,7 +62,15 @@ export function detectMountChanges(ridingBlocks, fitRange) {
     measure(weakest - 1);
     measure(weakest);
   }
-  return changes;
+  // The verifying fits are better than the scan's, which straddled the change.
+  return changes.map(({ position, angleRad, fits }, index) => {
+    const clearance = Math.min(
+      position - (changes[index - 1]?.position ?? -Infinity),
+      (changes[index + 1]?.position ?? Infinity) - position,
+    );
+    const radius = Math.min(LONG_WINDOW_BLOCKS, Math.floor(clearance / 2) - 1);
+    return { ...locateMountChange(ridingBlocks, { position, ...fits }, radius), angleRad };
+  });
 }
 
 /** The positions at which the score of the windows before and after has a peak. */
@@ -86,35 +90,5 @@ function findCandidates(ridingBlocks, fitRange, windowBlocks, getScore) {
         score > MIN_CHANGE_ANGLE_RAD &&
         !(scans[index - 1]?.score >= score || scans[index + 1]?.score > score),
     )
-    .map(scan => locateChange(ridingBlocks, scan, windowBlocks / 2));
-}
-
-/** The split near `position` that best assigns earlier blocks to `before` and later to `after`. */
-function locateChange(ridingBlocks, { position, before, after }, radius) {
-  const range = {
-    start: Math.max(0, position - radius),
-    end: Math.min(ridingBlocks.length - 1, position + radius),
-  };
-  const rateBias = addScaled(before.rateBias, addScaled(after.rateBias, before.rateBias, -1), 0.5);
-  let advantage = 0;
-  const lastBefore = findMaxIndex(range, index => {
-    const block = ridingBlocks[index];
-    advantage += getMisfit(block, after.axes, rateBias) - getMisfit(block, before.axes, rateBias);
-    return advantage;
-  });
-  return lastBefore + 1;
-}
-
-/** Squared difference between a block's readings along `axes` and those of balanced riding. */
-function getMisfit({ force, rate, forwardMps2, turnRate, leanRad, leanRate }, axes, rateBias) {
-  const forwardError = dot(force, axes.forward) - forwardMps2;
-  const leftError = dot(force, axes.left);
-  const upError = dot(force, axes.up) - GRAVITY_MPS2 / Math.cos(leanRad);
-  const bikeRate = projectOnAxes(addScaled(rate, rateBias, -1), axes);
-  const rateError =
-    (bikeRate.x - leanRate) ** 2 +
-    (bikeRate.y - turnRate * Math.sin(leanRad)) ** 2 +
-    (bikeRate.z - turnRate * Math.cos(leanRad)) ** 2;
-  const forceError = (forwardError ** 2 + upError ** 2) / 2 + leftError ** 2;
-  return forceError / FORCE_MISFIT_MPS2 ** 2 + rateError / RATE_MISFIT_RAD_PER_S ** 2;
+    .map(scan => locateMountChange(ridingBlocks, scan, windowBlocks / 2).position);
 }

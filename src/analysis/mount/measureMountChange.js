@@ -7,6 +7,7 @@ import { addScaled, dot, getAngleRad, getNorm, projectOnAxes } from '../math/vec
 const MAX_GRADE_CHANGE_RAD = 24 * RADIANS_PER_DEGREE;
 /** A rotation is significant when the squared z-scores of its components add up to this. */
 const MIN_CHI_SQUARE = 12;
+const MAX_YAW_VARIANCE = (20 * RADIANS_PER_DEGREE) ** 2;
 const STEP_WINDOW_BLOCKS = 7;
 const AXIS_MODEL_VARIANCE = (2.5 * RADIANS_PER_DEGREE) ** 2;
 const STEP_MODEL_VARIANCE = (1.5 * RADIANS_PER_DEGREE) ** 2;
@@ -21,16 +22,19 @@ export function compareFits(before, after) {
   const up = projectOnAxes(after.axes.up, before.axes);
   const forward = projectOnAxes(after.axes.forward, before.axes);
   const left = projectOnAxes(after.axes.left, before.axes);
+  const pitchRad = Math.atan2(-up.x, up.z);
+  // An error in the forward axis turns a part of a change of grade into roll.
+  const leakVariance = up.x ** 2 * Math.min(before.yawVariance, MAX_YAW_VARIANCE);
   return {
     roll: {
       value: Math.atan2(-up.y, Math.hypot(up.x, up.z)),
-      variance: before.upVariance + after.upVariance,
+      variance: before.upVariance + after.upVariance + leakVariance,
     },
     yaw: {
       value: Math.atan2(forward.y - left.x, forward.x + left.y),
       variance: before.yawVariance + after.yawVariance,
     },
-    pitchRad: Math.atan2(-up.x, up.z),
+    pitchRad,
   };
 }
 

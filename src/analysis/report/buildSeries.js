@@ -16,6 +16,10 @@ const MAX_DEAD_RECKONING_SAMPLES = 600;
 /** Forward-force noise, in (m/s²)²·s, above which acceleration needs the longer filter. */
 const HIGH_FORWARD_NOISE = 0.2 ** 2;
 
+/** Roll-rate noise, in (rad/s)²·s, above which the lean is better with a longer filter. */
+const HIGH_ROLL_NOISE = 0.022 ** 2;
+const HIGH_ROLL_NOISE_RADIUS = 3;
+
 /** @returns {object[]} The sample ranges of more than 5 s without a valid fix. */
 export function findGpsGaps({ startT, endT, length, fixes }) {
   const times = [startT, ...fixes.map(fix => fix.timestampMs), endT];
@@ -39,7 +43,7 @@ export function findGpsGaps({ startT, endT, length, fixes }) {
  */
 export function buildSeries(input, attitude, spans) {
   const { startT, length } = input;
-  const leanDeg = smoothPreservingPeaks(attitude.roll);
+  const leanDeg = smoothRoll(attitude);
   const speedMps = computeMovingAverage(attitude.speed, 1);
   const flags = new Uint8Array(length);
   const degreesPerRadian = DEGREES_PER_RADIAN;
@@ -69,6 +73,17 @@ export function buildSeries(input, attitude, spans) {
   };
 }
 
+function smoothRoll({ roll, blocks }) {
+  const isNoisy = getMedianNoise(blocks, 'rollNoise') > HIGH_ROLL_NOISE;
+  return smoothPreservingPeaks(isNoisy ? computeMovingAverage(roll, HIGH_ROLL_NOISE_RADIUS) : roll);
+}
+
+function getMedianNoise(blocks, name) {
+  const moving = blocks.filter(block => block.source.speedMps > MIN_RIDING_SPEED_MPS);
+  const densities = moving.map(block => block[name]);
+  return getQuantile(densities, 0.5);
+}
+
 function flagSpans(flags, { gpsGaps, sensorGaps, mountChanges }, disturbedRanges) {
   for (const range of gpsGaps) {
     setFlags(flags, range, GPS_GAP);
@@ -92,11 +107,7 @@ function flagSpans(flags, { gpsGaps, sensorGaps, mountChanges }, disturbedRanges
 
 /** The fused speed follows the accelerometer between fixes, and has no gravity or grade in it. */
 function differentiateSpeed(speedMps, blocks) {
-  const noise = getQuantile(
-    blocks.map(block => block.forwardNoise),
-    0.5,
-  );
-  const radius = noise > HIGH_FORWARD_NOISE ? 3 : 2;
+  const radius = getMedianNoise(blocks, 'forwardNoise') > HIGH_FORWARD_NOISE ? 3 : 2;
   const accelerationG = new Float32Array(speedMps.length);
   const factor = 1 / (2 * radius * INTERVAL_S * GRAVITY_MPS2);
   for (let index = speedMps.length - radius - 1; index >= radius; index--) {
