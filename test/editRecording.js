@@ -6,12 +6,12 @@ function mapColumns(columns, transform) {
   );
 }
 
-/** A copy of a simulated ride's recording, after `edit` has changed its `motion` and `fixes`. */
+/** A copy of a simulated recording, whose `motion` and `fixes` `edit` modifies or returns anew. */
 export function editRecording(simulation, edit) {
   const motion = mapColumns(simulation.motion, values => values.slice());
   const fixes = mapColumns(simulation.fixes, values => values.slice());
-  const edited = { motion, fixes, ...edit({ motion, fixes }) };
-  return createRecording(edited.motion, edited.fixes);
+  const replaced = edit({ motion, fixes });
+  return createRecording(replaced?.motion ?? motion, replaced?.fixes ?? fixes);
 }
 
 /** The rows of `columns` at `indexes`, in that order. */

@@ -43,16 +43,19 @@ function expectSameTotals({ ride }) {
 
 describe('faulty fixes', () => {
   test.each([
-    ['one fix at (0, 0)', ({ fixes }) => void (fixes.lat[40] = fixes.lon[40] = 0)],
-    ['one fix 500 m off the road', ({ fixes }) => void (fixes.lat[40] += 0.0045)],
-    ['a first fix from another town', ({ fixes }) => void (fixes.lat[0] += 0.2)],
-    ['a first fix that is an hour old', ({ fixes }) => void (fixes.timestampMs[0] -= HOUR_MS)],
-    ['a first fix that is days old', ({ fixes }) => void (fixes.timestampMs[0] -= 72 * HOUR_MS)],
-    ['one speed outlier', ({ fixes }) => void (fixes.speedMps[40] = 80)],
-    ['two speed outliers in a row', ({ fixes }) => void fixes.speedMps.fill(60, 40, 42)],
-    ["Android's 0 for an unknown speed", ({ fixes }) => void fixes.speedMps.fill(0, 50, 60)],
-    ["iOS's -1 for an unknown speed", ({ fixes }) => void fixes.speedMps.fill(-1, 50, 60)],
-    ['an unknown accuracy', ({ fixes }) => void fixes.hAccM.fill(NaN)],
+    [
+      'one fix at (0, 0)',
+      ({ fixes }) => [fixes.lat, fixes.lon].forEach(values => values.fill(0, 40, 41)),
+    ],
+    ['one fix 500 m off the road', ({ fixes }) => fixes.lat.set([fixes.lat[40] + 0.0045], 40)],
+    ['a first fix from another town', ({ fixes }) => fixes.lat.set([fixes.lat[0] + 0.2])],
+    ['a first fix that is an hour old', ({ fixes }) => fixes.timestampMs.set([-HOUR_MS])],
+    ['a first fix that is days old', ({ fixes }) => fixes.timestampMs.set([-72 * HOUR_MS])],
+    ['one speed outlier', ({ fixes }) => fixes.speedMps.set([80], 40)],
+    ['two speed outliers in a row', ({ fixes }) => fixes.speedMps.fill(60, 40, 42)],
+    ["Android's 0 for an unknown speed", ({ fixes }) => fixes.speedMps.fill(0, 50, 60)],
+    ["iOS's -1 for an unknown speed", ({ fixes }) => fixes.speedMps.fill(-1, 50, 60)],
+    ['an unknown accuracy', ({ fixes }) => fixes.hAccM.fill(NaN)],
   ])('keeps the totals with %s', async (_, edit) => {
     const analysis = await analyzeEdited(edit);
 
@@ -78,13 +81,13 @@ describe('faulty fixes', () => {
   );
 
   test('notes fixes with an accuracy over 30 m as a GPS gap', async () => {
-    const analysis = await analyzeEdited(({ fixes }) => void fixes.hAccM.fill(31, 50, 58));
+    const analysis = await analyzeEdited(({ fixes }) => fixes.hAccM.fill(31, 50, 58));
 
     expect(getNoteKinds(analysis)).toEqual(['gps_gap']);
   });
 
   test('gives no note for 4 s without a fix', async () => {
-    const analysis = await analyzeEdited(({ fixes }) => void fixes.hAccM.fill(31, 50, 53));
+    const analysis = await analyzeEdited(({ fixes }) => fixes.hAccM.fill(31, 50, 53));
 
     expect(analysis.notes).toEqual([]);
   });

@@ -8,10 +8,6 @@ const { HEIGHT, REACH, MOUNT_PITCH, SQUAT } = State;
 
 /** Keeps the Euler angles away from their singularity when the phone is not on a riding bike. */
 const MAX_ANGLE_RAD = 1.35;
-/** Random walk of the gyroscope bias, (rad/s)² per s. */
-const BIAS_NOISE = 1e-4 ** 2;
-/** Share of a rotation that axis misalignment and scale error leak into the other angles. */
-const ROTATION_ERROR = 0.008;
 
 /**
  * Integrates bins `start` to `end` into `state`, and writes the samples after `start` to `track`.
@@ -74,87 +70,4 @@ export function propagateState(state, motion, start, end, track) {
   state[HEADING] = heading;
   state[SPEED] = speed;
   state[SIDESLIP] = sideslip;
-}
-
-/**
- * Linearises one step of `propagateState` from the state `before` to the state `after`.
- *
- * @returns {{transition: number[], noise: number[]}} In the sparse form of `createKalmanSmoother`.
- */
-export function linearizeStep(before, after, motion, start, end, isCalibrating) {
-  const durationS = (end - start) * INTERVAL_S;
-  const roll = (before[ROLL] + after[ROLL]) / 2;
-  const rollSine = Math.sin(roll);
-  const rollCosine = Math.cos(roll);
-  const speed = (before[SPEED] + after[SPEED]) / 2;
-  const rollChange = after[ROLL] - before[ROLL];
-  const pitchChange = after[PITCH] - before[PITCH];
-  const turn = after[HEADING] - before[HEADING];
-  const turnSine = Math.sin(turn);
-  const turnCosine = Math.cos(turn);
-  const fallMps = GRAVITY_MPS2 * durationS;
-
-  // A turn exchanges the roll and pitch errors; a tilt error integrates gravity into velocity.
-  // prettier-ignore
-  const transition = [
-    ROLL, ROLL, turnCosine - 1,
-    ROLL, PITCH, -turnSine,
-    ROLL, BIAS_X, -durationS,
-    PITCH, ROLL, turnSine,
-    PITCH, PITCH, turnCosine - 1,
-    PITCH, BIAS_Y, rollCosine * durationS,
-    PITCH, BIAS_Z, -rollSine * durationS,
-    HEADING, BIAS_Y, -rollSine * durationS,
-    HEADING, BIAS_Z, -rollCosine * durationS,
-    SPEED, ROLL, -fallMps * turn / 2,
-    SPEED, PITCH, -fallMps,
-  ];
-  if (isCalibrating) {
-    const { forwardMps2 } = motion.blocks[Math.floor((start + end) / 2 / BINS_PER_BLOCK)].source;
-    const forwardGain = speed * (turn * rollSine - pitchChange * rollCosine);
-    // prettier-ignore
-    transition.push(
-      SPEED, MOUNT_PITCH, forwardGain,
-      SPEED, SQUAT, forwardGain * forwardMps2,
-      SIDESLIP, MOUNT_PITCH, -speed * rollChange,
-      SIDESLIP, SQUAT, -speed * rollChange * forwardMps2,
-    );
-  }
-  // prettier-ignore
-  transition.push(
-    SIDESLIP, ROLL, -fallMps * rollCosine,
-    SIDESLIP, PITCH, fallMps * rollCosine * turn,
-    SIDESLIP, SPEED, -turn * rollCosine,
-    SIDESLIP, BIAS_Z, speed * durationS,
-  );
-
-  const first = motion.blocks[Math.floor(start / BINS_PER_BLOCK)];
-  const last = motion.blocks[Math.floor((end - 1) / BINS_PER_BLOCK)];
-  const leakVariance = ROTATION_ERROR ** 2 * (rollChange * rollChange + turn * turn);
-  const rollVariance = Math.max(first.rollNoise, last.rollNoise) * durationS + leakVariance;
-  const turnVariance = Math.max(first.turnNoise, last.turnNoise) * durationS;
-  const forwardVariance = Math.max(first.forwardNoise, last.forwardNoise) * durationS;
-  const lateralVariance = Math.max(first.lateralNoise, last.lateralNoise) * durationS;
-  const pitchVariance = turnVariance + leakVariance;
-  const lateralFallMps = fallMps * rollCosine;
-  // prettier-ignore
-  const noise = [
-    ROLL, ROLL, rollVariance,
-    PITCH, PITCH, pitchVariance,
-    HEADING, HEADING, turnVariance + leakVariance,
-    SPEED, SPEED, forwardVariance + fallMps * fallMps * pitchVariance / 3,
-    SPEED, PITCH, -fallMps * pitchVariance / 2,
-    SIDESLIP, SIDESLIP,
-      lateralVariance + speed * speed * turnVariance + lateralFallMps ** 2 * rollVariance / 3,
-    SIDESLIP, ROLL, -lateralFallMps * rollVariance / 2,
-    SIDESLIP, HEADING, -speed * rollCosine * turnVariance,
-    BIAS_X, BIAS_X, BIAS_NOISE * durationS,
-    BIAS_Y, BIAS_Y, BIAS_NOISE * durationS,
-    BIAS_Z, BIAS_Z, BIAS_NOISE * durationS,
-  ];
-  if (speed < 2) {
-    // The course is unobserved at a stop, where the bike can be turned by any angle.
-    noise.push(HEADING, HEADING, 0.1 * durationS);
-  }
-  return { transition, noise };
 }

@@ -1,6 +1,6 @@
 import { BINS_PER_BLOCK, GRAVITY_MPS2, INTERVAL_S } from '../constants';
 import { computeMovingAverage } from '../math/filters';
-import { addScaled, dot, getNorm, projectOnAxes } from '../math/vector';
+import { addScaled, getNorm, projectOnAxes } from '../math/vector';
 import { MIN_RIDING_SPEED_MPS } from '../thresholds';
 
 const NOISE_RADIUS_BLOCKS = 8;
@@ -34,19 +34,11 @@ const MAX_STOPPED_TILT_SINE = 0.45;
  * @returns {BikeMotion}
  */
 export function rotateToBikeFrame(input, range, { axes, rateBias }) {
-  const zero = { x: 0, y: 0, z: 0 };
   const motion = {
     startBin: range.start,
     length: range.end - range.start,
-    force: {
-      x: projectBins(input.force, range, axes.forward, zero),
-      y: projectBins(input.force, range, axes.left, zero),
-    },
-    rate: {
-      x: projectBins(input.rate, range, axes.forward, rateBias),
-      y: projectBins(input.rate, range, axes.left, rateBias),
-      z: projectBins(input.rate, range, axes.up, rateBias),
-    },
+    force: projectForce(input.force, range, axes),
+    rate: projectRate(input.rate, range, axes, rateBias),
   };
   const rollNoise = measureNoise(motion.rate.x);
   const turnNoise = measureNoise(motion.rate.z);
@@ -78,14 +70,37 @@ export function rotateToBikeFrame(input, range, { axes, rateBias }) {
   return motion;
 }
 
-function projectBins({ x, y, z }, { start, end }, axis, bias) {
-  const projected = new Float32Array(end - start);
-  const { x: axisX, y: axisY, z: axisZ } = axis;
-  const offset = dot(bias, axis);
-  for (let bin = start; bin < end; bin++) {
-    projected[bin - start] = x[bin] * axisX + y[bin] * axisY + z[bin] * axisZ - offset;
+/** The filter does not use the vertical force. */
+function projectForce({ x, y, z }, { start, end }, axes) {
+  const forward = new Float32Array(end - start);
+  const left = new Float32Array(end - start);
+  const { x: forwardX, y: forwardY, z: forwardZ } = axes.forward;
+  const { x: leftX, y: leftY, z: leftZ } = axes.left;
+  for (let bin = start, index = 0; bin < end; bin++, index++) {
+    const valueX = x[bin];
+    const valueY = y[bin];
+    const valueZ = z[bin];
+    forward[index] = valueX * forwardX + valueY * forwardY + valueZ * forwardZ;
+    left[index] = valueX * leftX + valueY * leftY + valueZ * leftZ;
   }
-  return projected;
+  return { x: forward, y: left };
+}
+
+function projectRate({ x, y, z }, { start, end }, axes, bias) {
+  const [forward, left, up] = [0, 1, 2].map(() => new Float32Array(end - start));
+  const { x: forwardX, y: forwardY, z: forwardZ } = axes.forward;
+  const { x: leftX, y: leftY, z: leftZ } = axes.left;
+  const { x: upX, y: upY, z: upZ } = axes.up;
+  const { x: biasX, y: biasY, z: biasZ } = bias;
+  for (let bin = start, index = 0; bin < end; bin++, index++) {
+    const valueX = x[bin] - biasX;
+    const valueY = y[bin] - biasY;
+    const valueZ = z[bin] - biasZ;
+    forward[index] = valueX * forwardX + valueY * forwardY + valueZ * forwardZ;
+    left[index] = valueX * leftX + valueY * leftY + valueZ * leftZ;
+    up[index] = valueX * upX + valueY * upY + valueZ * upZ;
+  }
+  return { x: forward, y: left, z: up };
 }
 
 /**

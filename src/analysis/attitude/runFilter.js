@@ -1,7 +1,8 @@
 import { BINS_PER_BLOCK } from '../constants';
 import { createKalmanSmoother } from '../math/createKalmanSmoother';
 import { applyMeasurements } from './applyMeasurements';
-import { linearizeStep, propagateState } from './propagateState';
+import { linearizeStep, PROCESS_MODEL } from './linearizeStep';
+import { propagateState } from './propagateState';
 import {
   HEADING,
   MOTION_STATE_COUNT,
@@ -65,6 +66,7 @@ function createFilter(motion, gnss, state, isCalibrating) {
   const { leanRad, speedMps } = motion.blocks[0].source;
   state[ROLL] = leanRad;
   state[SPEED] = speedMps;
+  const outputCount = isCalibrating ? 0 : OUTPUT_STATE_COUNT;
   const sampleCount = motion.length + 1;
   return {
     motion,
@@ -74,7 +76,7 @@ function createFilter(motion, gnss, state, isCalibrating) {
     fixes: gnss.fixes,
     fixIndex: 0,
     sample: 0,
-    smoother: createKalmanSmoother(state, variances, isCalibrating ? 0 : OUTPUT_STATE_COUNT),
+    smoother: createKalmanSmoother(state, variances, outputCount, PROCESS_MODEL),
     track: {
       roll: new Float32Array(sampleCount),
       pitch: new Float32Array(sampleCount),
@@ -86,7 +88,7 @@ function createFilter(motion, gnss, state, isCalibrating) {
 
 /** Advances to the next fix, or by one block when no fix is near. */
 function runStep(filter) {
-  const { motion, state, fixes, isCalibrating, sample: start } = filter;
+  const { motion, state, fixes, sample: start } = filter;
   while (fixes[filter.fixIndex]?.sample <= motion.startBin + start) {
     filter.fixIndex++;
   }
@@ -96,8 +98,7 @@ function runStep(filter) {
 
   const before = state.slice(0, OUTPUT_STATE_COUNT);
   propagateState(state, motion, start, end, filter.track);
-  const { transition, noise } = linearizeStep(before, state, motion, start, end, isCalibrating);
-  filter.smoother.predict(transition, noise);
+  filter.smoother.predict(linearizeStep(before, state, motion, start, end));
   applyMeasurements(filter, end, hasFix ? fixes[filter.fixIndex] : null);
   filter.sample = end;
   return { start, end, before };

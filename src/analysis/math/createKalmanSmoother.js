@@ -4,31 +4,31 @@ const OUTLIER_THRESHOLD = 2.5;
 /**
  * Error-state Kalman filter with a modified Bryson-Frazier smoother, which inverts no matrix.
  *
- * Sparse matrices are flat lists: `[row, column, value, …]`, or `[column, value, …]` for one row.
- * Dense ones are arrays of rows.
+ * A matrix is an array of rows. A Jacobian is a flat list `[index, value, …]` of its non-zeros.
  *
  * @param {number[]} state Corrected in place by `update`. The caller propagates it.
  * @param {number[]} variances Initial variances of the leading states; the others stay fixed.
  * @param {number} outputCount How many leading states `smooth` returns corrections for.
+ * @param {object} model For a step's transition F and noise Q, all in place: `transformRows(step,
+ *   rows, rowCount)` applies F to each row, `transformAdjoint(step, vector)` applies Fᵀ, and
+ *   `addNoise(step, matrix)` adds Q. F changes only the leading `dynamicCount` states.
  */
-export function createKalmanSmoother(state, variances, outputCount) {
+export function createKalmanSmoother(state, variances, outputCount, model) {
   const zeros = variances.map(() => 0);
   const steps = [];
   // The covariance is the predicted one. A step's updates are subtracted together, in `predict`.
-  let covariance = variances.map((variance, row) =>
+  const covariance = variances.map((variance, row) =>
     zeros.map((_, column) => (row === column ? variance : 0)),
   );
   let updates = [];
 
-  /** Starts a step: P ← F·P·Fᵀ + Q. `transition` is F − I, sorted by row; `noise` is a triangle of Q. */
-  function predict(transition, noise) {
+  /** Starts a step: P ← F·P·Fᵀ + Q. */
+  function predict(transition) {
     subtractUpdates(covariance, updates, zeros);
-    covariance = transformCovariance(covariance, transition);
-    for (let entry = noise.length - 3; entry >= 0; entry -= 3) {
-      const row = noise[entry];
-      const column = noise[entry + 1];
-      covariance[column][row] = covariance[row][column] += noise[entry + 2];
-    }
+    model.transformRows(transition, covariance, covariance.length);
+    transposeLeadingRows(covariance, model.dynamicCount);
+    model.transformRows(transition, covariance, model.dynamicCount);
+    model.addNoise(transition, covariance);
     const outputRows = [];
     for (let row = 0; row < outputCount; row++) {
       outputRows.push(covariance[row].slice());
@@ -65,7 +65,7 @@ export function createKalmanSmoother(state, variances, outputCount) {
    */
   function smooth(stepCount) {
     const corrections = new Array(stepCount);
-    let adjoint = zeros.slice();
+    const adjoint = zeros.slice();
     for (let index = steps.length - 1; index >= 0; index--) {
       const step = steps[index];
       for (let order = step.updates.length - 1; order >= 0; order--) {
@@ -78,7 +78,7 @@ export function createKalmanSmoother(state, variances, outputCount) {
       if (index < stepCount) {
         corrections[index] = step.outputRows.map(row => multiplyRows(row, adjoint));
       }
-      adjoint = multiplyByTranspose(step.transition, adjoint);
+      model.transformAdjoint(step.transition, adjoint);
     }
     steps.splice(0, stepCount);
     return corrections;
@@ -105,42 +105,20 @@ function subtractUpdates(covariance, updates, zeros) {
   }
 }
 
-/** F·P·Fᵀ with F = I + `sparse`, whose entries are sorted by row. Rows of P may be reused. */
-function transformCovariance(covariance, sparse) {
-  const entryEnd = sparse.length;
-  const dynamicCount = sparse[entryEnd - 3] + 1;
-  const product = covariance.slice();
-  for (let row = 0; row < dynamicCount; row++) {
-    product[row] = covariance[row].slice();
-  }
-  for (let entry = 0; entry < entryEnd; entry += 3) {
-    addScaledRow(product[sparse[entry]], covariance[sparse[entry + 1]], sparse[entry + 2]);
-  }
-  // The result is symmetric, so only the lower triangle of the dynamic rows takes the second product.
-  for (let row = 0; row < dynamicCount; row++) {
-    const source = product[row];
-    const values = source.slice();
-    for (let entry = 0; entry < entryEnd && sparse[entry] <= row; entry += 3) {
-      values[sparse[entry]] += source[sparse[entry + 1]] * sparse[entry + 2];
-    }
-    product[row] = values;
-    for (let column = 0; column < row; column++) {
-      product[column][row] = values[column];
-    }
-    for (let column = product.length - 1; column >= dynamicCount; column--) {
-      product[column][row] = values[column];
+/** Makes the first `rowCount` rows those of the transpose. The other rows are already final. */
+function transposeLeadingRows(matrix, rowCount) {
+  const size = matrix.length;
+  for (let row = 0; row < rowCount; row++) {
+    const values = matrix[row];
+    for (let column = row + 1; column < size; column++) {
+      const other = matrix[column];
+      const value = other[row];
+      if (column < rowCount) {
+        other[row] = values[column];
+      }
+      values[column] = value;
     }
   }
-  return product;
-}
-
-/** (I + `sparse`)ᵀ·vector. */
-function multiplyByTranspose(sparse, vector) {
-  const product = vector.slice();
-  for (let entry = sparse.length - 3; entry >= 0; entry -= 3) {
-    product[sparse[entry + 1]] += sparse[entry + 2] * vector[sparse[entry]];
-  }
-  return product;
 }
 
 function multiplySparseRow(sparseRow, vector) {

@@ -1,11 +1,21 @@
 import { createKalmanSmoother } from './createKalmanSmoother';
 
-const NO_CHANGE = [0, 0, 0];
+/** The state is [position, velocity], and a step is its duration. There is no process noise. */
+const MODEL = {
+  dynamicCount: 1,
+  transformRows(durationS, rows, rowCount) {
+    rows.slice(0, rowCount).forEach(row => (row[0] += durationS * row[1]));
+  },
+  transformAdjoint(durationS, adjoint) {
+    adjoint[1] += durationS * adjoint[0];
+  },
+  addNoise() {},
+};
 
 test('weights several measurements of one step by their inverse variances', () => {
-  const state = [0];
-  const smoother = createKalmanSmoother(state, [1e6], 1);
-  smoother.predict(NO_CHANGE, []);
+  const state = [0, 0];
+  const smoother = createKalmanSmoother(state, [1e6, 0], 1, MODEL);
+  smoother.predict(0);
 
   smoother.update([0, 1], 1 - state[0], 1);
   smoother.update([0, 1], 2 - state[0], 0.5);
@@ -17,11 +27,11 @@ test('weights several measurements of one step by their inverse variances', () =
 test('smooths a constant-velocity model to the least-squares line', () => {
   // The line through (1, 1), (2, 3), (3, 2) and (4, 6) is 1.4·t − 0.5.
   const state = [0, 0];
-  const smoother = createKalmanSmoother(state, [1e6, 1e6], 1);
+  const smoother = createKalmanSmoother(state, [1e6, 1e6], 1, MODEL);
 
   const predictions = [1, 3, 2, 6].map(measurement => {
     const prediction = (state[0] += state[1]);
-    smoother.predict([0, 1, 1], []);
+    smoother.predict(1);
     smoother.update([0, 1], measurement - prediction, 4);
     return prediction;
   });
@@ -31,9 +41,9 @@ test('smooths a constant-velocity model to the least-squares line', () => {
 });
 
 test('bounds the effect of an outlier', () => {
-  const state = [0];
-  const smoother = createKalmanSmoother(state, [1], 1);
-  smoother.predict(NO_CHANGE, []);
+  const state = [0, 0];
+  const smoother = createKalmanSmoother(state, [1, 0], 1, MODEL);
+  smoother.predict(0);
 
   smoother.update([0, 1], 1000, 1);
 

@@ -22,10 +22,14 @@ export function computeMovingAverage(values, radius) {
  */
 export function smoothPreservingPeaks(values) {
   const smoothed = new Float32Array(values);
-  for (let index = values.length - 3; index >= 2; index--) {
-    const inner = values[index - 1] + values[index + 1];
-    const outer = values[index - 2] + values[index + 2];
-    smoothed[index] = 0.625 * values[index] + 0.25 * inner - 0.0625 * outer;
+  let [first, second, third, fourth] = values;
+  for (let index = 4, { length } = values; index < length; index++) {
+    const fifth = values[index];
+    smoothed[index - 2] = 0.625 * third + 0.25 * (second + fourth) - 0.0625 * (first + fifth);
+    first = second;
+    second = third;
+    third = fourth;
+    fourth = fifth;
   }
   return smoothed;
 }

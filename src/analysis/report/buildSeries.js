@@ -18,7 +18,7 @@ const HIGH_FORWARD_NOISE = 0.2 ** 2;
 
 /** Roll-rate noise, in (rad/s)²·s, above which the lean is better with a longer filter. */
 const HIGH_ROLL_NOISE = 0.022 ** 2;
-const HIGH_ROLL_NOISE_RADIUS = 3;
+const HIGH_ROLL_NOISE_RADIUS = 4;
 
 /** @returns {object[]} The sample ranges of more than 5 s without a valid fix. */
 export function findGpsGaps({ startT, endT, length, fixes }) {
