@@ -24,8 +24,9 @@ export function MarkerGraphic({ marker }) {
   const centerX = size.width / 2;
   const centerY = size.height / 2;
 
+  // A native marker measures its first child, and Fabric would flatten a view that only has a size.
   return (
-    <View style={size}>
+    <View collapsable={false} style={size}>
       <Svg {...size}>
         {labelBox && (
           <Line

@@ -17,6 +17,8 @@ const HEIGHT = TOUCH_TARGET_SIZE;
 const BAR_PITCH = 4;
 const KNOB_SIZE = 18;
 const CLOCK_STEP_MS = 1000;
+// Without a `step`, Android's slider has 128 positions: 28 s apart in a ride of one hour.
+const SLIDER_STEP_COUNT = 1000;
 
 /** The scrubber: the corners of `span`, left ones above the line and right ones below it. */
 export function Timeline({ span, corners, timeMs, onSeek }) {
@@ -100,6 +102,7 @@ function ClockedSlider({ span, corners, timeMs, onSeek }) {
         aria-valuenow={elapsedMs}
         aria-valuetext={elapsedText}
         maximumValue={endT - startT}
+        step={Math.ceil((endT - startT) / SLIDER_STEP_COUNT)}
         // A new value during a drag would pull the thumb away from the finger.
         value={dragStartMs ?? elapsedMs}
         onSlidingStart={() => setDragStartMs(elapsedMs)}
