@@ -21,17 +21,28 @@ const PHONE_ONLY_LIBRARIES = [
 
 // Node and Chromium have these and Hermes does not, so only lint can find a use before a phone does.
 const MISSING_HERMES_GLOBALS = [
+  'Atomics',
   'Buffer',
+  'FinalizationRegistry',
+  'SharedArrayBuffer',
   'TextDecoder',
   'WebAssembly',
   'crypto',
   'structuredClone',
 ];
 const MISSING_HERMES_PROPERTIES = [
-  ...['toSorted', 'throwIfAborted', 'toBase64', 'fromBase64'].map(property => ({ property })),
-  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'DisplayNames', 'Locale'].map(
-    property => ({ object: 'Intl', property }),
-  ),
+  ...['toSorted', 'throwIfAborted', 'toBase64', 'fromBase64', 'toHex', 'fromHex'].map(property => ({
+    property,
+  })),
+  ...[
+    'PluralRules',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'Segmenter',
+    'DisplayNames',
+    'DurationFormat',
+    'Locale',
+  ].map(property => ({ object: 'Intl', property })),
   ...['timeout', 'any', 'abort'].map(property => ({ object: 'AbortSignal', property })),
   { object: 'Array', property: 'fromAsync' },
   { object: 'Object', property: 'groupBy' },

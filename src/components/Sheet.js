@@ -1,30 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '../theme/createStyleHook';
 import { AppText } from './AppText';
+import { SheetModal } from './SheetModal';
 
-/**
- * A modal panel at the bottom of the screen, shown for as long as it is mounted.
- * `isCovered` hides it while one of its children shows a sheet of its own.
- */
-export function Sheet({ title, message, isCovered = false, onClose, children }) {
+/** A modal panel at the bottom of the screen, shown for as long as it is mounted. */
+export function Sheet({ title, message, onClose, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, isCovered && styles.covered, { paddingTop: insets.top }]}
+        style={[styles.backdrop, { paddingTop: insets.top }]}
       >
         <Pressable
           role="button"
@@ -48,13 +39,12 @@ export function Sheet({ title, message, isCovered = false, onClose, children }) 
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 
 const useStyles = createStyleHook(({ colors, radii, spacing }) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  covered: { opacity: 0 },
   sheet: {
     flexShrink: 1,
     backgroundColor: colors.background,

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { createTestServices } from '../../test/createTestServices';
 import { pressButton, renderApp, setLayout } from '../../test/renderApp';
 import { storeTestRide } from '../../test/storeTestRide';
@@ -119,4 +120,14 @@ test("explains the lean ratio in the accuracy card's detail", async () => {
   await pressButton(/Accuracy:/);
 
   expect(await screen.findByText(/^1\.1[2-8]×$/)).toBeOnTheScreen();
+});
+
+test("shows the rename dialog in the menu's modal, because iOS cannot close two at once", async () => {
+  await renderSummary();
+  await pressButton('More actions');
+  const menuModal = screen.UNSAFE_getByType(Modal).instance;
+
+  await pressButton('Rename');
+
+  expect(screen.UNSAFE_getByType(Modal).instance === menuModal).toBe(true);
 });

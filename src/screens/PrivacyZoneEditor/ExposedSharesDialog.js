@@ -3,10 +3,20 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ServerErrorNotice } from '../../components/ServerError';
+import { SheetModal } from '../../components/SheetModal';
 import { WithdrawShareDialog } from '../../components/WithdrawShareDialog';
 
 /** Offers to withdraw the `shares` that cross a saved zone, or reports the `error` of that check. */
-export function ExposedSharesDialog({ shares, error, onRetry, onClose }) {
+export function ExposedSharesDialog(props) {
+  const { t } = useTranslation();
+  return (
+    <SheetModal label={t('sharing.editor.exposedLabel')} onClose={props.onClose}>
+      <ExposureContent {...props} />
+    </SheetModal>
+  );
+}
+
+function ExposureContent({ shares, error, onRetry, onClose }) {
   const { t } = useTranslation();
 
   if (error) {

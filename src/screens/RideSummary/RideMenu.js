@@ -11,6 +11,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { RenameDialog } from '../../components/RenameDialog';
 import { Sheet } from '../../components/Sheet';
+import { SheetModal } from '../../components/SheetModal';
 import { updateRide } from '../../data/rides';
 
 /** Rename, crop, export and delete, with the dialogs that they open. */
@@ -30,20 +31,27 @@ export function RideMenu({ ride, onClose }) {
     navigation.navigate(name, { rideId: ride.id });
   }
 
-  // The dialogs are children of the sheet, because iOS cannot present a modal while it dismisses one.
   return (
-    <Sheet title={ride.name} isCovered={dialog !== null} onClose={onClose}>
-      <ListGroup>
-        <ListRow icon={Pencil} title={t('common.rename')} onPress={() => setDialog('rename')} />
-        <ListRow icon={Crop} title={t('summary.crop')} onPress={() => openScreen('Crop')} />
-        <ListRow icon={Download} title={t('summary.export')} onPress={() => openScreen('Export')} />
-        <ListRow
-          isDestructive
-          icon={Trash}
-          title={t('common.delete')}
-          onPress={() => setDialog('delete')}
-        />
-      </ListGroup>
+    <SheetModal label={ride.name} onClose={onClose}>
+      {dialog === null && (
+        <Sheet title={ride.name} onClose={onClose}>
+          <ListGroup>
+            <ListRow icon={Pencil} title={t('common.rename')} onPress={() => setDialog('rename')} />
+            <ListRow icon={Crop} title={t('summary.crop')} onPress={() => openScreen('Crop')} />
+            <ListRow
+              icon={Download}
+              title={t('summary.export')}
+              onPress={() => openScreen('Export')}
+            />
+            <ListRow
+              isDestructive
+              icon={Trash}
+              title={t('common.delete')}
+              onPress={() => setDialog('delete')}
+            />
+          </ListGroup>
+        </Sheet>
+      )}
       {dialog === 'rename' && (
         <RenameDialog
           title={t('summary.renameTitle')}
@@ -55,6 +63,6 @@ export function RideMenu({ ride, onClose }) {
       {dialog === 'delete' && (
         <DeleteRideDialog ride={ride} onDeleted={() => navigation.popToTop()} onCancel={onClose} />
       )}
-    </Sheet>
+    </SheetModal>
   );
 }
