@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"cmp"
+	"context"
 	"crypto/rand"
 	"io"
 	"net/mail"
@@ -13,6 +14,7 @@ import (
 
 	"github.com/emersion/go-smtp"
 	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
 
 	"tornante.app/server/internal/config"
@@ -55,16 +57,20 @@ func StartMailbox(t testing.TB) *Mailbox {
 	go smtpServer.Serve(listener)
 	t.Cleanup(func() { smtpServer.Close() })
 
-	connection, err := asynq.ParseRedisURI(mailbox.redisURL)
+	redisOptions, err := redis.ParseURL(mailbox.redisURL)
 	require.NoError(t, err, "TEST_REDIS_URL must be a URL")
-	mailbox.inspector = asynq.NewInspector(connection)
-	if _, err := mailbox.inspector.Queues(); err != nil {
-		t.Fatalf("the mail tests need Redis (default %s); start it or set TEST_REDIS_URL: %v", defaultRedisURL, err)
+	redisClient := redis.NewClient(redisOptions)
+	if err := redisClient.Ping(t.Context()).Err(); err != nil {
+		t.Fatalf("the mail tests need Redis at %s; start it or set TEST_REDIS_URL: %v", redisOptions.Addr, err)
 	}
+	mailbox.inspector = asynq.NewInspectorFromRedisClient(redisClient)
 	t.Cleanup(func() {
-		// The queue does not exist if the test enqueued nothing.
+		defer redisClient.Close()
+		// DeleteQueue fails if the test enqueued nothing, and it leaves the queue's counters.
 		_ = mailbox.inspector.DeleteQueue(mailbox.queueName, true)
-		require.NoError(t, mailbox.inspector.Close())
+		for _, key := range redisClient.Keys(context.Background(), "*"+mailbox.queueName+"*").Val() {
+			require.NoError(t, redisClient.Del(context.Background(), key).Err())
+		}
 	})
 	return mailbox
 }
