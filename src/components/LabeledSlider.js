@@ -23,6 +23,8 @@ export function LabeledSlider({ label, valueText, ...sliderProps }) {
         aria-valuemax={sliderProps.maximumValue}
         aria-valuenow={sliderProps.value}
         aria-valuetext={valueText}
+        // The native slider is not a View, so it does not translate the aria props.
+        accessibilityValue={{ text: valueText }}
         minimumTrackTintColor={colors.accentText}
         maximumTrackTintColor={colors.controlOutline}
         thumbTintColor={colors.accentText}

@@ -21,7 +21,7 @@ async function renameRide(name) {
 test('counts the corners of the ride', async () => {
   await renderSummary();
 
-  expect(screen.getByRole('button', { name: /^2\s*Corners$/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Corners' })).toHaveTextContent(/^2\s*Corners$/);
 });
 
 test('marks the maximum lean to each side on the map', async () => {

@@ -101,6 +101,7 @@ function ClockedSlider({ span, corners, timeMs, onSeek }) {
         aria-valuemax={endT - startT}
         aria-valuenow={elapsedMs}
         aria-valuetext={elapsedText}
+        accessibilityValue={{ text: elapsedText }}
         maximumValue={endT - startT}
         step={Math.ceil((endT - startT) / SLIDER_STEP_COUNT)}
         // A new value during a drag would pull the thumb away from the finger.
