@@ -28,10 +28,10 @@ module.exports = defineConfig({
     },
     {
       command: 'npm run dev:server -- --temporary',
-      port: Number(new URL(API_URL).port),
+      url: `${API_URL}/health`,
       env: { PORT: new URL(API_URL).port },
       reuseExistingServer: true,
-      gracefulShutdown: { signal: 'SIGTERM', timeout: 15000 },
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 20000 },
       timeout: 600000,
     },
   ],
