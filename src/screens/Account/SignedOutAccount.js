@@ -7,6 +7,8 @@ import { useIsSessionExpired } from '../../data/session';
 import { CredentialsForm } from './CredentialsForm';
 import { PasswordReset } from './PasswordReset';
 
+const SIGNED_OUT_ERROR = { kind: 'unauthorized' };
+
 /** The forms that lead to a session. Nothing is sent until one of them is submitted. */
 export function SignedOutAccount({ initialMode, wasAccountDeleted, onComplete }) {
   const { t } = useTranslation();
@@ -28,9 +30,7 @@ export function SignedOutAccount({ initialMode, wasAccountDeleted, onComplete })
 
   return (
     <View style={styles.content}>
-      {isSessionExpired && (
-        <Notice kind="warning" {...describeServerError({ kind: 'unauthorized' })} />
-      )}
+      {isSessionExpired && <Notice kind="warning" {...describeServerError(SIGNED_OUT_ERROR)} />}
       {wasAccountDeleted && <Notice kind="success" message={t('social.account.notices.deleted')} />}
       {step.isPasswordChanged && (
         <Notice kind="success" message={t('social.account.notices.passwordChanged')} />

@@ -63,5 +63,5 @@ export function OwnShareList() {
 }
 
 const styles = StyleSheet.create({
-  recipients: { flex: 1 },
+  recipients: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,4 @@
 import UserMinus from 'lucide-react-native/icons/user-round-minus';
-import UserPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +13,8 @@ import { ServerErrorNotice } from '../../components/ServerError';
 import { useDeleteFriendshipMutation } from '../../data/friendships';
 import { useRequestActions } from './useRequestActions';
 
+const ACTIONS = ['add', 'cancel', 'accept', 'decline'];
+
 /**
  * Another rider, with the actions that `friendship` (undefined for none) allows.
  * It has state, so give it a `key` in a list that recycles its rows.
@@ -24,20 +25,18 @@ export function RiderCard({ user, friendship }) {
   const { handle } = user;
   const relation = friendship?.relation ?? 'none';
 
-  const renderButton = (action, buttonProps) => (
-    <Button
-      isCompact
-      label={t(`social.friends.${action}`)}
-      accessibilityLabel={t(`social.friends.${action}Label`, { handle })}
-      isLoading={pendingAction === action}
-      disabled={pendingAction !== null}
-      onPress={() => runAction(action)}
-      {...buttonProps}
-    />
-  );
+  const getButtonProps = action => ({
+    isCompact: true,
+    label: t(`social.friends.${action}`),
+    accessibilityLabel: t(`social.friends.${action}Label`, { handle }),
+    isLoading: pendingAction === action,
+    disabled: pendingAction !== null,
+    onPress: () => runAction(action),
+  });
+  const [addProps, cancelProps, acceptProps, declineProps] = ACTIONS.map(getButtonProps);
   const trailingByRelation = {
-    none: renderButton('add', { icon: UserPlus }),
-    outgoing: renderButton('cancel', { variant: 'secondary' }),
+    none: <Button {...addProps} />,
+    outgoing: <Button variant="secondary" {...cancelProps} />,
     friend: <RemoveFriendButton friendship={friendship} />,
   };
 
@@ -52,8 +51,8 @@ export function RiderCard({ user, friendship }) {
       {relation === 'incoming' && (
         <View style={styles.section}>
           <ButtonRow>
-            {renderButton('decline', { variant: 'secondary' })}
-            {renderButton('accept')}
+            <Button variant="secondary" {...declineProps} />
+            <Button {...acceptProps} />
           </ButtonRow>
         </View>
       )}

@@ -51,7 +51,6 @@ export function SharedRideCard({ sharedRide, owner, children }) {
           <Stat isSmall label={t('common.stats.time')} {...formatDuration(summary.durationS)} />
           <Stat
             isSmall
-            isRightAligned
             label={t('social.feed.maxLean')}
             value={t('social.feed.leanPair', {
               left: formatAngle(summary.maxLeanLeftDeg),
