@@ -12,6 +12,8 @@ export const ridesSlice = createSlice({
 
 /** Reads the list from the RideStore. Dispatch it after any change to the store. */
 export const loadRides = () => async (dispatch, _, services) => {
+  // The list must not offer to open or delete a ride that is about to resume.
+  await services.recorder.waitUntilSettled();
   const rides = await services.rideStore.listRides();
   // A ride whose metadata was lost is recovered without its name.
   const namedRides = rides.map(ride => ({

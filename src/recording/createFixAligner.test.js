@@ -5,12 +5,13 @@ import { createRideClock } from './rideClock';
 function setUp() {
   const { clock } = createFakeDevice();
   const alignedTs = [];
-  const alignFix = createFixAligner(createRideClock(clock, 0), fix =>
-    alignedTs.push(fix.timestampMs),
-  );
+  const rideClock = createRideClock(clock, 0);
+  const alignFix = createFixAligner(rideClock, fix => alignedTs.push(fix.timestampMs));
   /** Delivers one fix a second; each is stamped `ageMs` before the wall clock. */
   const deliverFixes = agesMs =>
     agesMs.forEach(ageMs => {
+      // In a ride, the motion samples between two fixes read the clock.
+      rideClock.getElapsedMs();
       clock.advance(1000);
       alignFix({ timestampMs: clock.now() - ageMs });
     });

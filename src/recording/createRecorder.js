@@ -136,30 +136,32 @@ export function createRecorder(services) {
     }
   }
 
-  async function resumeRide(ride, { lastSampleT, resumeT }, isServiceRunning) {
+  async function resumeRide(ride, { lastSampleT, resumeT }) {
     const rideClock = createRideClock(services.clock, resumeT);
     const odometer = createOdometer();
     odometer.addStoredFixes((await services.rideStore.readRecording(ride.id)).fixes);
-    if (!isServiceRunning) {
+    if (!(await services.backgroundTask.isRunning())) {
       await startBackgroundTask();
     }
     const gap = { startT: lastSampleT, endT: Math.round(rideClock.getElapsedMs()) };
     await captureRide(ride, { rideClock, odometer, gap });
   }
 
-  async function recoverRide(ride, { canResume, isServiceRunning }) {
-    const plan = await planRecovery(services, ride);
-    if (canResume && plan.endReason === null) {
-      try {
-        await resumeRide(ride, plan, isServiceRunning);
+  async function recoverRide(ride, { canResume }) {
+    let plan = null;
+    try {
+      plan = await planRecovery(services, ride);
+      if (canResume && plan.endReason === null) {
+        await resumeRide(ride, plan);
         return;
-      } catch (error) {
-        console.warn(`Could not resume ride ${ride.id}`, error);
       }
+    } catch (error) {
+      console.warn(`Could not resume ride ${ride.id}`, error);
     }
+    // Without a plan, the analysis sets `endedAt`.
     await markFinished(ride.id, {
-      endedAt: ride.startedAt + plan.lastSampleT,
-      endReason: plan.endReason ?? 'interrupted',
+      endedAt: plan && ride.startedAt + plan.lastSampleT,
+      endReason: plan?.endReason ?? 'interrupted',
     });
   }
 
@@ -177,7 +179,7 @@ export function createRecorder(services) {
     // Oldest first, so that the one ride that may resume comes last.
     for (const ride of [...unfinishedRides].reverse()) {
       try {
-        await recoverRide(ride, { canResume: ride === unfinishedRides[0], isServiceRunning });
+        await recoverRide(ride, { canResume: ride === unfinishedRides[0] });
       } catch (error) {
         console.warn(`Could not recover ride ${ride.id}`, error);
       }
@@ -200,6 +202,9 @@ export function createRecorder(services) {
 
     /** Ends the ride and leaves it in the state 'processing'. */
     stop: () => enqueue(() => stopRide(null)),
+
+    /** Resolves once every recovery, start and stop requested so far has finished. */
+    waitUntilSettled: () => enqueue(() => undefined),
 
     clearFinishedRide: () => setState({ finishedRideId: null }),
 

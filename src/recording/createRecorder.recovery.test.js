@@ -1,6 +1,9 @@
 import fc from 'fast-check';
+import { createFakeFileSystem } from '../../test/createFakeFileSystem';
+import { createFakeKeyValueStore } from '../../test/createFakeKeyValueStore';
 import { createRecorderHarness, readTimestamps } from '../../test/createRecorderHarness';
 import { waitForPendingWork } from '../../test/createSensorFeed';
+import { interruptStorage } from '../../test/interruptStorage';
 import { updateSettings } from '../storage/settingsStorage';
 
 const MINUTE_MS = 60000;
@@ -114,6 +117,47 @@ describe('a killed process', () => {
     expect(harness.motionSensor.getSubscriberCount()).toBe(0);
   });
 
+  it('finishes a ride whose last sample cannot be read', async () => {
+    const { recorder, rideStore, getRide } = (await recordRide()).relaunch(20000);
+    jest.spyOn(rideStore, 'getLastSampleT').mockRejectedValue(new Error('EIO'));
+
+    await recorder.recover();
+
+    expect(await getRide()).toMatchObject({ state: 'processing', endReason: 'interrupted' });
+  });
+
+  it('keeps the ride, whichever write of start, flush or stop the kill interrupts', async () => {
+    const recordWholeRide = async ({ startRide, feed, recorder }) => {
+      await startRide();
+      await feed.ride(3000);
+      await recorder.stop();
+    };
+    const createStorage = () => ({
+      fileSystem: createFakeFileSystem(),
+      keyValueStore: createFakeKeyValueStore(),
+    });
+    const uninterrupted = interruptStorage(createStorage(), { writeIndex: Infinity });
+    await recordWholeRide(createRecorderHarness(uninterrupted));
+
+    for (let writeIndex = 0; writeIndex < uninterrupted.getWriteCount(); writeIndex++) {
+      const storage = createStorage();
+      const interrupted = interruptStorage(storage, { writeIndex, writtenFraction: 0.5 });
+      const killedProcess = createRecorderHarness(interrupted);
+      recordWholeRide(killedProcess);
+      await interrupted.killed;
+      const expectedRideCount = Number(killedProcess.recorder.getState().rideId !== null);
+      const startTimeMs = killedProcess.clock.now() + MINUTE_MS;
+      const { recorder, rideStore } = createRecorderHarness({ ...storage, startTimeMs });
+
+      await recorder.recover();
+      await recorder.stop();
+
+      const rides = await rideStore.listRides();
+      expect(rides.length).toBeGreaterThanOrEqual(expectedRideCount);
+      expect(rides.filter(ride => ride.state !== 'processing')).toEqual([]);
+    }
+  });
+
   it('resumes only the newest of two unfinished rides', async () => {
     const { recorder, rideStore, clock } = (await recordRide()).relaunch(20000);
     const startedAt = clock.now() - MINUTE_MS;
@@ -150,6 +194,19 @@ describe('a launch in the background', () => {
 
     expect(recorder.getState().status).toBe('recording');
     expect(await backgroundTask.isRunning()).toBe(true);
+  });
+
+  it('resumes under a service that Android restarted during the wait', async () => {
+    const { recorder, appState, backgroundTask } = (await recordRide()).relaunch(5000);
+    appState.setActive(false);
+    const recovery = recorder.recover();
+    await waitForPendingWork();
+
+    backgroundTask.setRunning(true);
+    appState.setActive(true);
+    await recovery;
+
+    expect(recorder.getState().status).toBe('recording');
   });
 
   it('applies the 30-minute rule when the foreground comes', async () => {

@@ -3,15 +3,35 @@ const MAX_SAMPLE_INTERVAL_MS = 100;
 const MIN_CLOCK_STEP_MS = 100;
 // Some Android phones stamp sensor events on a clock that is hours away from the wall clock.
 const MAX_FIRST_SAMPLE_LATENCY_MS = 5000;
+// Entering and leaving deep sleep is assumed to stop JavaScript for at least this long.
+const MIN_SUSPENSION_MS = 100;
 
 /**
  * The recording's clock: ms since the ride started, unaffected by changes to the wall clock.
+ *
+ * The monotonic clock stops in deep sleep, which therefore looks like a forward step of the wall
+ * clock. Each sample reads this clock, so a step after a pause in the reads is counted as sleep.
  * @param {{now: () => number, getMonotonicMs: () => number}} clock
  * @param {number} initialT The ride time at this moment; above 0 when a ride is resumed.
  */
 export function createRideClock(clock, initialT) {
-  const monotonicOriginMs = clock.getMonotonicMs() - initialT;
-  const getElapsedMs = () => clock.getMonotonicMs() - monotonicOriginMs;
+  let lastMonotonicMs = clock.getMonotonicMs();
+  let lastWallMs = clock.now();
+  let monotonicOriginMs = lastMonotonicMs - initialT;
+
+  function getElapsedMs() {
+    const monotonicMs = clock.getMonotonicMs();
+    const wallMs = clock.now();
+    const pauseMs = monotonicMs - lastMonotonicMs;
+    const stepMs = wallMs - lastWallMs - pauseMs;
+    if (pauseMs >= MIN_SUSPENSION_MS && stepMs >= MIN_CLOCK_STEP_MS) {
+      monotonicOriginMs -= stepMs;
+    }
+    lastMonotonicMs = monotonicMs;
+    lastWallMs = wallMs;
+    return monotonicMs - monotonicOriginMs;
+  }
+
   return {
     getElapsedMs,
     /** The ride's start in epoch ms, as the wall clock has it now. */

@@ -62,9 +62,29 @@ describe('createSampleTimeConverter', () => {
     clock.advance(200);
     const measuredAt = clock.now();
 
-    clock.stepWallClock(HOUR_MS);
+    clock.stepWallClock(-HOUR_MS);
 
     expect([convert(measuredAt), convertNextSample(10)]).toEqual([210, 220]);
+  });
+
+  it('keeps the time of a deep sleep, in which the monotonic clock stops', () => {
+    const { clock, convertNextSample } = setUp();
+    convertNextSample(10);
+
+    clock.stepWallClock(600000);
+
+    expect([convertNextSample(300), convertNextSample(10)]).toEqual([600310, 600320]);
+  });
+
+  it('keeps the measurement times of a batch that is delivered after a deep sleep', () => {
+    const { clock, convert, convertNextSample } = setUp();
+    convertNextSample(10);
+    const batchTimestamps = [10, 20, 5000].map(offsetMs => clock.now() + offsetMs);
+
+    clock.advance(300);
+    clock.stepWallClock(5000);
+
+    expect(batchTimestamps.map(convert)).toEqual([20, 30, 5010]);
   });
 
   it('accepts a sensor whose clock is hours from the wall clock', () => {

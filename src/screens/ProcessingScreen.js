@@ -30,6 +30,9 @@ export function ProcessingScreen({ navigation, route }) {
       navigation.replace('RideSummary', { rideId });
     } else if (rideState === 'processing') {
       dispatch(analyzePendingRides());
+    } else if (rideState === 'recording') {
+      // Recovery could not mark the ride as ended. A ride in progress never opens this screen.
+      dispatch(analyzeRide(rideId));
     }
   }, [dispatch, navigation, rideId, rideState]);
 

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createSensorFeed } from '../../test/createSensorFeed';
 import { createTestServices } from '../../test/createTestServices';
 import { pressButton, renderApp } from '../../test/renderApp';
+import { storeTestRide } from '../../test/storeTestRide';
 
 /** Returns services whose recorder has just finished a ride. */
 async function recordRide(durationMs, feedOptions) {
@@ -73,6 +74,16 @@ it('analyses the kept samples on Retry after the analysis threw', async () => {
   expect(await screen.findByText('The analysis did not finish')).toBeVisible();
 
   await pressButton('Retry');
+
+  expect(await screen.findByRole('button', { name: 'Replay' })).toBeVisible();
+});
+
+it('analyses a ride that recovery could not mark as ended', async () => {
+  const services = createTestServices();
+  const { id } = await storeTestRide(services.rideStore);
+  await services.rideStore.updateRide(id, { state: 'recording' });
+
+  await renderApp({ services, route: 'Processing', params: { rideId: id } });
 
   expect(await screen.findByRole('button', { name: 'Replay' })).toBeVisible();
 });

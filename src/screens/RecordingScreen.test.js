@@ -84,3 +84,27 @@ it('offers Retry when the ride could not be saved', async () => {
 
   expect(await screen.findByText('Too short to analyse')).toBeVisible();
 });
+
+it('never lists a ride that is waiting to resume', async () => {
+  const services = createTestServices();
+  const startedAt = services.clock.now();
+  await services.rideStore.createRide({ id: 'a', name: 'Killed', startedAt, firmMount: false });
+  services.appState.setActive(false);
+  services.recorder.recover();
+  await renderApp({ services });
+  expect(screen.queryByText('Killed')).toBeNull();
+
+  await act(async () => services.appState.setActive(true));
+
+  expect(await screen.findByRole('button', { name: 'Stop' })).toBeVisible();
+});
+
+it('comes back with the same ride when Android re-creates the Activity', async () => {
+  const services = await renderRecording();
+  screen.unmount();
+  await createSensorFeed(services).ride(5000);
+
+  await renderApp({ services });
+
+  expect(await screen.findByText('0:17')).toBeVisible();
+});
