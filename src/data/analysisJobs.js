@@ -2,10 +2,12 @@ import { createSlice } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { ANALYSIS_VERSION } from '../analysis/analysisVersion';
 import { analyzeRecording } from '../analysis/analyzeRecording';
+import { hasExhaustedAttempts, runCountedAttempt } from '../storage/analysisAttempts';
 import { createTaskQueue } from '../storage/createTaskQueue';
 import { loadRides } from './rides';
 
 const PROGRESS_STEP_COUNT = 50;
+const SLICE_DURATION_MS = 100;
 
 /** By ride id, `{status: 'running'|'failed', progress}` for each analysis that has not succeeded. */
 export const analysisJobsSlice = createSlice({
@@ -29,19 +31,44 @@ const { setProgress, markFailed, removeJob } = analysisJobsSlice.actions;
 // One at a time, since an analysis holds a whole ride in memory.
 const enqueueAnalysis = createTaskQueue();
 
-async function runAnalysis(rideStore, rideId, changes, onProgress) {
+/** Lets the progress render and sensor events run. A yield can cost a frame, so it is rate-limited. */
+function createYieldControl(clock) {
+  let sliceStartMs = clock.getMonotonicMs();
+  return async () => {
+    if (clock.getMonotonicMs() - sliceStartMs >= SLICE_DURATION_MS) {
+      await new Promise(resolve => setTimeout(resolve));
+      sliceStartMs = clock.getMonotonicMs();
+    }
+  };
+}
+
+async function saveWithChanges(rideStore, ride, analysis, changes) {
+  // If the app dies before the save, this state has the ride analysed again at the next launch.
+  await rideStore.updateRide(ride.id, { ...changes, state: 'processing' });
+  try {
+    await rideStore.saveAnalysis(ride.id, analysis);
+  } catch (error) {
+    const { analysisRevision } = await rideStore.getRide(ride.id);
+    if (analysisRevision === ride.analysisRevision) {
+      const { firmMount, crop, state } = ride;
+      await rideStore.updateRide(ride.id, { firmMount, crop, state });
+    }
+    throw error;
+  }
+}
+
+async function runAnalysis({ rideStore, clock }, rideId, changes, onProgress) {
+  // Read when the job's turn comes, so that it uses the changes of the jobs before it.
   const ride = await rideStore.getRide(rideId);
-  if (!ride) {
-    throw new Error(`Ride ${rideId} was deleted before its analysis started`);
-  }
-  const { firmMount, crop } = { ...ride, ...changes };
   const recording = await rideStore.readRecording(rideId);
-  const analysis = await analyzeRecording(recording, { firmMount, crop, onProgress });
+  const { firmMount, crop } = { ...ride, ...changes };
+  const options = { firmMount, crop, onProgress, yieldControl: createYieldControl(clock) };
+  const analysis = await analyzeRecording(recording, options);
   if (changes) {
-    // If the app dies before the save, this state has the ride analysed again at the next launch.
-    await rideStore.updateRide(rideId, { ...changes, state: 'processing' });
+    await saveWithChanges(rideStore, ride, analysis, changes);
+  } else {
+    await rideStore.saveAnalysis(rideId, analysis);
   }
-  await rideStore.saveAnalysis(rideId, analysis);
 }
 
 /**
@@ -57,28 +84,38 @@ export const analyzeRide = (rideId, changes) => async (dispatch, getState, servi
     }
   }
 
+  const runJob = () => runAnalysis(services, rideId, changes, reportProgress);
   dispatch(setProgress({ rideId, progress: 0 }));
   try {
-    await enqueueAnalysis(() => runAnalysis(services.rideStore, rideId, changes, reportProgress));
+    await enqueueAnalysis(() => runCountedAttempt(services.keyValueStore, rideId, runJob));
     await dispatch(loadRides());
     dispatch(removeJob(rideId));
     return true;
   } catch (error) {
     console.warn(`Analysis of ride ${rideId} failed`, error);
-    dispatch(markFailed(rideId));
+    // A deleted ride can come back from a backup, and must not find a failed job then.
+    const isDeleted = !getState().rides.some(ride => ride.id === rideId);
+    dispatch(isDeleted ? removeJob(rideId) : markFailed(rideId));
     return false;
   }
 };
 
+/** A failed ride has no summary from which the rider could undo its crop. */
+const hasFailedCrop = ride => ride.state === 'failed' && ride.crop !== null;
+
 function isAnalysisPending(ride) {
   return (
     ride.state === 'processing' ||
+    hasFailedCrop(ride) ||
     (ride.state !== 'recording' && ride.analysisVersion < ANALYSIS_VERSION)
   );
 }
 
-/** Analyses, newest first, every ride that is unprocessed or was analysed by an older version. */
-export const analyzePendingRides = () => async (dispatch, getState) => {
+/**
+ * Analyses, newest first, every ride that is unprocessed or was analysed by an older version. It
+ * starts none during a recording, which needs the memory more. Never rejects.
+ */
+export const analyzePendingRides = () => async (dispatch, getState, services) => {
   const attemptedIds = new Set();
   const findNextRide = () => {
     const { rides, analysisJobs } = getState();
@@ -86,9 +123,18 @@ export const analyzePendingRides = () => async (dispatch, getState) => {
       ride => isAnalysisPending(ride) && !analysisJobs[ride.id] && !attemptedIds.has(ride.id),
     );
   };
-  for (let ride = findNextRide(); ride; ride = findNextRide()) {
+  const isRecorderIdle = () => services.recorder.getState().status === 'idle';
+
+  for (let ride = findNextRide(); ride && isRecorderIdle(); ride = findNextRide()) {
     attemptedIds.add(ride.id);
-    await dispatch(analyzeRide(ride.id));
+    // Claims the ride, so that a second call skips it.
+    dispatch(setProgress({ rideId: ride.id, progress: 0 }));
+    // An analysis that exhausts the memory would otherwise kill the app at every launch.
+    if (await hasExhaustedAttempts(services.keyValueStore, ride.id)) {
+      dispatch(markFailed(ride.id));
+    } else {
+      await dispatch(analyzeRide(ride.id, hasFailedCrop(ride) ? { crop: null } : undefined));
+    }
   }
 };
 

@@ -1,8 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { SAMPLE_RIDE_ID, sampleRideReader } from '../storage/sampleRide';
+import { analyzePendingRides } from './analysisJobs';
 import { localApi } from './localApi';
-import { useRide } from './rides';
+import { loadRides, useRide } from './rides';
 import { useServices } from './ServicesContext';
 
 /** The source of a ride's analysis: the RideStore, or the bundled sample ride. */
@@ -22,12 +24,29 @@ const analysisApi = localApi.injectEndpoints({
   }),
 });
 
+/** A failed read marks the ride's analysis as outdated in the RideStore; this replaces it. */
+const repairDamagedRides = () => async dispatch => {
+  await dispatch(loadRides());
+  await dispatch(analyzePendingRides());
+};
+
+/** Makes a query's `refetch` also repair a damaged analysis. The query is loading meanwhile. */
+function useRepairingQuery(rideId, { data, isError, refetch }) {
+  const dispatch = useDispatch();
+  const isAnalyzing = useSelector(state => state.analysisJobs[rideId]?.status === 'running');
+  function repairAndRefetch() {
+    refetch();
+    dispatch(repairDamagedRides()).catch(error => console.warn('Could not list the rides', error));
+  }
+  return { data, isError: isError && !isAnalyzing, refetch: repairAndRefetch };
+}
+
 function useAnalysisPart(rideId, methodName) {
   const analysisRevision = useRide(rideId)?.analysisRevision ?? null;
   const { currentData, isError, refetch } = analysisApi.useReadAnalysisPartQuery(
     analysisRevision === null ? skipToken : { rideId, methodName, analysisRevision },
   );
-  return { data: currentData, isError, refetch };
+  return useRepairingQuery(rideId, { data: currentData, isError, refetch });
 }
 
 /** `{data: {ride, calibration, notes, accuracy, leanBands, track}, isError, refetch}` */
@@ -55,7 +74,7 @@ export function useRideSeries(rideId, range) {
   const analysisRevision = useRide(rideId)?.analysisRevision;
   const [attemptCount, setAttemptCount] = useState(0);
   const [result, setResult] = useState(null);
-  const refetch = useCallback(() => setAttemptCount(count => count + 1), []);
+  const refetch = () => setAttemptCount(count => count + 1);
   const { startT, endT } = range ?? {};
   const requestKey = [rideId, analysisRevision, startT, endT, attemptCount].join();
 
@@ -75,5 +94,6 @@ export function useRideSeries(rideId, range) {
   }, [services, rideId, startT, endT, requestKey]);
 
   const currentResult = result?.requestKey === requestKey ? result : null;
-  return { data: currentResult?.data, isError: Boolean(currentResult?.error), refetch };
+  const isError = Boolean(currentResult?.error);
+  return useRepairingQuery(rideId, { data: currentResult?.data, isError, refetch });
 }
