@@ -3,7 +3,7 @@ import polyline from '@mapbox/polyline';
 import { getHeadingDeg, getLocalOffset, wrapDegrees } from '../geo/geodesy';
 
 const POLYLINE_PRECISION = 6;
-/** Covers GNSS error plus a lane, and is less than the spacing of stacked hairpins. */
+/** Covers GNSS error plus a lane. */
 const MAX_LATERAL_OFFSET_M = 15;
 const MAX_LOCAL_HEADING_DIFFERENCE_DEG = 45;
 

@@ -9,19 +9,21 @@ const MIN_COVERAGE = 0.5;
  * Finds the segment that a corner belongs to. Both must bend the same way, and either start within
  * 25 m and 30° of each other or cover the same stretch of road.
  * A corner can match several, as when it spans two bends that another pass took separately. The
- * segment that holds its apex then wins, since its lean and apex speed were measured there; next a
- * match by start, and last the nearest start.
+ * segment that holds its apex then wins, since its lean and apex speed were measured there; next
+ * the one that the order along the road predicts, then a match by start, and last the nearest start.
  * @param {import('./course').Course} course
  * @param {object[]} segments Anything that carries the fields of `encodeCourse`.
+ * @param {(segment: object) => boolean} [isPredicted]
  * @returns {object|null} An element of `segments`.
  */
-export function findMatchingSegment(course, segments) {
+export function findMatchingSegment(course, segments, isPredicted = () => false) {
   const matches = findNearbySegments(course, segments)
     .map(segment => describeMatch(course, segment))
     .filter(match => match !== null)
     .sort(
       (a, b) =>
         b.holdsApex - a.holdsApex ||
+        isPredicted(b.segment) - isPredicted(a.segment) ||
         b.isSameStart - a.isSameStart ||
         a.startDistanceM - b.startDistanceM,
     );
@@ -29,7 +31,7 @@ export function findMatchingSegment(course, segments) {
 }
 
 /** Two courses that touch have centres at most half their lengths apart. */
-function findNearbySegments(course, segments) {
+export function findNearbySegments(course, segments) {
   const centre = getCentre(course.positions);
   return segments.filter(segment => {
     const maxDistanceM = (course.lengthM + segment.lengthM) / 2 + MAX_START_DISTANCE_M;

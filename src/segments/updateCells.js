@@ -1,6 +1,7 @@
-import { encodeCourse, getCentre, getCornerCourse } from './course';
-import { findMatchingSegment } from './findMatchingSegment';
+import { encodeCourse, getCornerCourse } from './course';
+import { findMatchingSegment, findNearbySegments } from './findMatchingSegment';
 import { buildPass } from './passes';
+import { isNextAlongRoad, isStackedHairpin, listVisits } from './roadOrder';
 import { buildSegmentId, getCellId, getNearbyCellIds, getSegmentCellId } from './segmentCells';
 
 /**
@@ -12,8 +13,7 @@ import { buildSegmentId, getCellId, getNearbyCellIds, getSegmentCellId } from '.
 
 /** The cells that `addRidePasses` needs for these corners. */
 export function getRequiredCellIds(corners) {
-  const courses = corners.map(getCornerCourse).filter(course => course !== null);
-  return [...new Set(courses.flatMap(course => getNearbyCellIds(getCentre(course.positions))))];
+  return [...new Set(listVisits(corners).flatMap(visit => getNearbyCellIds(visit.centre)))];
 }
 
 /** The fields of a segment that come from its reference pass, which later passes are matched to. */
@@ -34,29 +34,37 @@ export function buildReferenceFields(rideId, corner) {
  */
 export function addRidePasses(cells, ride, corners, allocateSegmentNumber) {
   const changedCellIds = new Set();
-  let previous = null;
-  for (const corner of corners) {
-    const course = getCornerCourse(corner);
-    if (course === null) {
-      continue;
-    }
-    const centre = getCentre(course.positions);
-    const candidates = [].concat(...getNearbyCellIds(centre).map(id => cells.get(id).segments));
+  const lastVisits = new Map();
+  let previousVisit = null;
+  for (const visit of listVisits(corners)) {
+    const { corner, centre } = visit;
     const segment =
-      findMatchingSegment(course, candidates) ??
+      findVisitedSegment(cells, visit, previousVisit, lastVisits) ??
       addSegment(cells, getCellId(centre), allocateSegmentNumber(), ride, corner);
     const cellId = getSegmentCellId(segment.id);
     const passes = cells.get(cellId).passesBySegmentId[segment.id];
     const pass = buildPass(ride, corner);
-    if (!isSamePassage(previous, { segment, corner })) {
+    if (!isSamePassage(previousVisit, { segment, corner })) {
       passes.push(pass);
     } else if (pass.maxLeanDeg > passes.at(-1).maxLeanDeg) {
       passes[passes.length - 1] = pass;
     }
     changedCellIds.add(cellId);
-    previous = { segment, corner };
+    previousVisit = { ...visit, segment };
+    lastVisits.set(segment, previousVisit);
   }
   return [...changedCellIds];
+}
+
+/** `lastVisits` maps each segment that the ride has passed so far to its latest visit. */
+function findVisitedSegment(cells, visit, previousVisit, lastVisits) {
+  const segments = [].concat(...getNearbyCellIds(visit.centre).map(id => cells.get(id).segments));
+  const candidates = findNearbySegments(visit.course, segments).filter(
+    segment => !(lastVisits.has(segment) && isStackedHairpin(visit, lastVisits.get(segment))),
+  );
+  return findMatchingSegment(visit.course, candidates, segment =>
+    isNextAlongRoad(segment, visit, previousVisit),
+  );
 }
 
 /** Removes the passes of the rides in the set `rideIds`. Segments left empty stay in the cell. */
