@@ -72,6 +72,7 @@ export function useCornerSegment(rideId, corner) {
   return segmentApi.useFindCornerSegmentQuery(request).currentData ?? null;
 }
 
+/** A null `name` restores the default name. */
 export const renameSegment = (segmentId, name) => async (dispatch, _, services) => {
   await services.segmentStore.renameSegment(segmentId, name, services.clock.now());
   dispatch(segmentApi.util.invalidateTags(['SegmentNames']));

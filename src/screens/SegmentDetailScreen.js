@@ -1,10 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../components/Button';
+import { ConfirmDialog } from '../components/ConfirmDialog';
 import { IconButton } from '../components/IconButton';
 import { RenameDialog } from '../components/RenameDialog';
 import { Screen } from '../components/Screen';
@@ -32,11 +34,11 @@ function SegmentDetail({ segment, navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const formatter = useFormatter();
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [nameDialog, setNameDialog] = useState(null);
   const [optionsPassKey, setOptionsPassKey] = useState(null);
   const bests = useMemo(() => findBestPasses(segment.passes), [segment.passes]);
   const newestFirstPasses = useMemo(() => [...segment.passes].reverse(), [segment.passes]);
-  const { title, subtitle } = describeSegment(segment, formatter);
+  const { title, subtitle, defaultName } = describeSegment(segment, formatter);
   const optionsPass = segment.passes.find(pass => getPassKey(pass) === optionsPassKey);
   const canCompare = segment.passCount > 1;
 
@@ -49,7 +51,7 @@ function SegmentDetail({ segment, navigation }) {
 
   async function handleRename(name) {
     await dispatch(renameSegment(segment.id, name));
-    setIsRenaming(false);
+    setNameDialog(null);
   }
 
   return (
@@ -58,11 +60,20 @@ function SegmentDetail({ segment, navigation }) {
       title={title}
       subtitle={subtitle}
       actions={
-        <IconButton
-          icon={Pencil}
-          label={t('segments.detail.rename')}
-          onPress={() => setIsRenaming(true)}
-        />
+        <>
+          {segment.name !== null && (
+            <IconButton
+              icon={Undo2}
+              label={t('segments.detail.resetName')}
+              onPress={() => setNameDialog('reset')}
+            />
+          )}
+          <IconButton
+            icon={Pencil}
+            label={t('segments.detail.rename')}
+            onPress={() => setNameDialog('rename')}
+          />
+        </>
       }
       footer={
         canCompare && (
@@ -93,12 +104,22 @@ function SegmentDetail({ segment, navigation }) {
           onClose={() => setOptionsPassKey(null)}
         />
       )}
-      {isRenaming && (
+      {nameDialog === 'rename' && (
         <RenameDialog
           title={t('segments.detail.rename')}
           initialName={title}
           onSave={handleRename}
-          onCancel={() => setIsRenaming(false)}
+          onCancel={() => setNameDialog(null)}
+        />
+      )}
+      {nameDialog === 'reset' && (
+        <ConfirmDialog
+          title={t('segments.detail.resetNameTitle')}
+          message={t('segments.detail.resetNameMessage', { name: defaultName })}
+          confirmLabel={t('segments.detail.resetNameConfirm')}
+          errorMessage={t('common.saveFailed')}
+          onConfirm={() => handleRename(null)}
+          onCancel={() => setNameDialog(null)}
         />
       )}
     </Screen>

@@ -89,6 +89,18 @@ test('renames the corner', async () => {
   expect(await screen.findByRole('heading', { name: 'Chapel bend' })).toBeOnTheScreen();
 });
 
+test('resets a renamed corner to its default name', async () => {
+  await renderDetail(PASSES);
+  await pressButton('Rename corner');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Chapel bend');
+  await pressButton('Save');
+
+  await pressButton('Reset name');
+  await pressButton('Reset');
+
+  expect(await screen.findByRole('heading', { name: 'Right bend' })).toBeOnTheScreen();
+});
+
 test('offers no comparison for a single pass', async () => {
   await renderDetail([PASSES[0]]);
 

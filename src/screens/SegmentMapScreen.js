@@ -7,18 +7,17 @@ import { LoadingState } from '../components/LoadingState';
 import { RideMap } from '../components/RideMap';
 import { Screen } from '../components/Screen';
 import { useRideOverview } from '../data/rideAnalysis';
-import { getLocalOffset } from '../geo/geodesy';
 import { createProjection } from '../geo/viewport';
 import { radii, spacing, TOUCH_TARGET_SIZE } from '../theme/dimensions';
 import { getKindName } from './SegmentList/describeSegment';
 import { SegmentRow } from './SegmentList/SegmentRow';
 import {
   buildSegmentTrack,
-  listLatestRideSegments,
   getSegmentPosition,
   MAX_DRAWN_SEGMENT_COUNT,
 } from './SegmentList/segmentTracks';
 import { useSegmentSearch } from './SegmentList/useSegmentSearch';
+import { buildMapTracks, findDensestCluster, sortByDistance } from './SegmentMap/mapContent';
 
 const MAP_PADDING = { top: 48, right: 76, bottom: 72, left: 40 };
 
@@ -33,31 +32,26 @@ export function SegmentMapScreen({ route }) {
       </Screen>
     );
   }
-  return <SegmentMap segments={segments} hasQuery={route.params.query.trim() !== ''} />;
+  return <SegmentMap segments={segments} />;
 }
 
-function SegmentMap({ segments, hasQuery }) {
+function SegmentMap({ segments }) {
   const { t } = useTranslation();
-  const [focus, setFocus] = useState(() => segments[0] && getSegmentPosition(segments[0]));
+  // Framed once: a new list would reset the view that the rider chose.
+  const [fitPositions] = useState(() =>
+    findDensestCluster(segments).flatMap(segment => buildSegmentTrack(segment).points),
+  );
+  const [focus, setFocus] = useState(fitPositions[0]);
   const [selectedId, setSelectedId] = useState(null);
   const drawnSegments = useMemo(
     () => sortByDistance(segments, focus).slice(0, MAX_DRAWN_SEGMENT_COUNT),
     [segments, focus],
   );
-  // Framed once: a new list would reset the view that the rider chose.
-  const [fitPositions] = useState(() =>
-    (hasQuery ? drawnSegments : listLatestRideSegments(segments)).flatMap(
-      segment => buildSegmentTrack(segment).points,
-    ),
-  );
   const selectedSegment = segments.find(({ id }) => id === selectedId);
-  const { data: overview } = useRideOverview((selectedSegment ?? segments[0])?.latestRideId);
+  const { data: overview } = useRideOverview((selectedSegment ?? drawnSegments[0])?.latestRideId);
   const tracks = useMemo(
-    () => [
-      ...(overview?.track ?? []).map(points => ({ points, isMuted: true })),
-      ...drawnSegments.map(buildSegmentTrack),
-    ],
-    [overview, drawnSegments],
+    () => buildMapTracks(drawnSegments, overview?.track ?? [], focus),
+    [drawnSegments, overview, focus],
   );
   const markers = useMemo(
     () =>
@@ -77,9 +71,7 @@ function SegmentMap({ segments, hasQuery }) {
   function handlePress(position, viewport) {
     const [nearest] = sortByDistance(segments, position);
     setSelectedId(nearest && isUnderFinger(nearest, position, viewport) ? nearest.id : null);
-    if (isLimited) {
-      setFocus(position);
-    }
+    setFocus(position);
   }
 
   return (
@@ -113,16 +105,6 @@ function SegmentMap({ segments, hasQuery }) {
       />
     </Screen>
   );
-}
-
-function sortByDistance(segments, position) {
-  return segments
-    .map(segment => {
-      const { eastM, northM } = getLocalOffset(position, getSegmentPosition(segment));
-      return { segment, distanceM: Math.hypot(eastM, northM) };
-    })
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({ segment }) => segment);
 }
 
 function isUnderFinger(segment, position, viewport) {

@@ -211,7 +211,7 @@ export function createSegmentStore({ fileSystem, keyValueStore, rideStore }) {
         };
       }),
 
-    /** `renamedAt` is epoch ms. */
+    /** A null `name` restores the default name. `renamedAt` is epoch ms. */
     async renameSegment(segmentId, name, renamedAt) {
       const { segment, matches } = await runSynchronized(async () => ({
         segment: await findSegmentById(segmentId),
@@ -225,9 +225,8 @@ export function createSegmentStore({ fileSystem, keyValueStore, rideStore }) {
         .map(match => match.segmentName);
       // A clock that was set back must not let an old name outrank the new one.
       const latestAt = Math.max(renamedAt, ...oldNames.map(oldName => oldName.renamedAt));
-      await replaceSegmentNames(keyValueStore, oldNames, [
-        { ...segment, name, renamedAt: latestAt },
-      ]);
+      const newNames = name === null ? [] : [{ ...segment, name, renamedAt: latestAt }];
+      await replaceSegmentNames(keyValueStore, oldNames, newNames);
     },
 
     /** Removes the index and every name. */

@@ -35,6 +35,12 @@ async function addRide(id, ...cornerOptions) {
   await segmentStore.synchronize();
 }
 
+async function analyzeAgain(id, ...cornerOptions) {
+  const corners = cornerOptions.map(buildBendCorner);
+  await services.rideStore.saveAnalysis(id, buildCornerAnalysis({ corners }));
+  await segmentStore.synchronize();
+}
+
 const listSegments = async (store = segmentStore) => (await store.listSegments()).segments;
 const getFirstSegment = async () => segmentStore.getSegment((await listSegments())[0].id);
 const renameFirstSegment = async name =>
@@ -163,10 +169,19 @@ describe('bests', () => {
     expect(await listSegments()).toMatchObject([{ passCount: 1, bestLeanDeg: 25 }]);
   });
 
+  test('an exclusion survives a new analysis that renumbers the corners, and a rebuild', async () => {
+    await services.rideStore.updateRide('modest', { excludedApexTs: [buildBendCorner().apexT] });
+
+    await analyzeAgain('modest', { bend: DISTANT_BEND, startM: -150, endM: -100 }, { startM: 10 });
+    await services.fileSystem.remove(INDEX_DIRECTORY);
+
+    const segments = await listSegments(createSegmentStore(services));
+    expect(segments.map(segment => segment.bestLeanDeg)).toEqual([30, null]);
+  });
+
   test('a new analysis replaces the passes and keeps the segment id', async () => {
     const { id } = await getFirstSegment();
-    const corners = [buildBendCorner({ maxLeanDeg: 22 })];
-    await services.rideStore.saveAnalysis('modest', buildCornerAnalysis({ corners }));
+    await analyzeAgain('modest', { maxLeanDeg: 22 });
 
     expect(await listSegments()).toMatchObject([{ id, passCount: 1, bestLeanDeg: 22 }]);
   });
@@ -191,6 +206,19 @@ describe('names', () => {
     await services.rideStore.deleteRide('first');
 
     expect(await listSegments()).toMatchObject([{ name: 'Chapel bend' }]);
+  });
+
+  test('a name returns when a crop that removed its corner is undone', async () => {
+    await analyzeAgain('first', { bend: DISTANT_BEND });
+    await analyzeAgain('first', { startM: 10 });
+
+    expect(await listSegments()).toMatchObject([{ name: 'Chapel bend' }]);
+  });
+
+  test('a null name removes the stored one', async () => {
+    await renameFirstSegment(null);
+
+    expect(await readSegmentNames(services.keyValueStore)).toEqual([]);
   });
 
   test('a second name replaces the first', async () => {

@@ -29,6 +29,6 @@ export function describeSegment(segment, formatter) {
   });
   const defaultName = joinPhrases(kindName, location);
   return segment.name === null
-    ? { title: kindName, subtitle: location, fullName: defaultName }
-    : { title: segment.name, subtitle: defaultName, fullName: segment.name };
+    ? { title: kindName, subtitle: location, fullName: defaultName, defaultName }
+    : { title: segment.name, subtitle: defaultName, fullName: segment.name, defaultName };
 }

@@ -1,8 +1,8 @@
 import { decodeCourse } from '../../segments/course';
 import { getLeanColor } from '../../theme/colors';
 
-/** Nine points a corner, which keeps a map under 2,000 points. */
-export const MAX_DRAWN_SEGMENT_COUNT = 200;
+/** At nine points a corner, this leaves almost half of a map's 2,000 points for the road. */
+export const MAX_DRAWN_SEGMENT_COUNT = 120;
 
 export const getSegmentPosition = segment => ({ lat: segment.centreLat, lon: segment.centreLon });
 
