@@ -94,7 +94,8 @@ async function runPipeline(unalignedInput, recorderGaps, firmMount, reportProgre
     gpsGaps: findGpsGaps(input),
     sensorGaps,
     recorderGaps,
-    mountChanges: mount.changes,
+    mountMoves: mount.moves,
+    uncalibratedRanges: mount.unreliableRanges,
     mountIntervals: mount.intervals,
   };
   const series = buildSeries(input, attitude, spans);
@@ -107,9 +108,9 @@ async function runPipeline(unalignedInput, recorderGaps, firmMount, reportProgre
   const wheelies = firmMount ? detectWheelies(series, attitude, input) : [];
   await reportProgress(0.95);
 
-  const calibration = summarizeCalibration(attitude.intervals, mount.changes, input.length);
+  const calibration = summarizeCalibration(attitude.intervals, mount.moves, input.length);
   return {
-    ...summarizeRide(series),
+    ...summarizeRide(series, input.fixes),
     ...assessAccuracy(series, attitude, corners, calibration.confidence),
     calibration,
     corners,
@@ -127,14 +128,14 @@ function alignGnss(input) {
   return { ...input, fixes, blocks: buildBlocks({ ...input, fixes }) };
 }
 
-function summarizeCalibration(intervals, changes, length) {
+function summarizeCalibration(intervals, moves, length) {
   return {
     rotation: convertAxesToQuaternion(intervals[0].axes),
     confidence: intervals.reduce(
       (sum, { start, end, confidence }) => sum + (confidence * (end - start)) / length,
       0,
     ),
-    recalibratedCount: changes.filter(change => change.isMountMoved).length,
+    recalibratedCount: moves.length,
   };
 }
 

@@ -168,6 +168,17 @@ describe('pitch', () => {
     expect(analysis.brakingZones.filter(zone => zone.endT > gradesStartT)).toEqual([]);
   });
 
+  test('reports a wheelie of 15 s as one wheelie, not as two mount movements', async () => {
+    const events = [{ type: 'wheelie', startS: 5, durationS: 15, pitchDeg: 30 }];
+
+    const { analysis } = await analyzeScenario({
+      sections: afterWarmUp(createStraight(30, { events }), ...WARM_UP_SECTIONS),
+    });
+
+    expect(analysis.wheelies).toHaveLength(1);
+    expect(analysis.notes).toEqual([]);
+  });
+
   test('measures a wheelie on a grade against the road', async () => {
     const events = [{ type: 'wheelie', startS: 10, durationS: 4, pitchDeg: 20 }];
 

@@ -12,8 +12,9 @@ const MISSING_RATE_NOISE = 0.15 ** 2;
 /** Error of a linearly interpolated rate, as variance of the angle per s⁴ of gap. */
 const BRIDGED_ANGLE_VARIANCE = 0.12 ** 2;
 const MAX_RIDING_RATE_RAD_PER_S = 2.5;
+const MAX_YAW_RATE_ERROR_RAD_PER_S = 0.8;
 /** Sines of the largest tilts of gravity that a bike shows when riding and when stopped. */
-const MAX_RIDING_TILT_SINE = 0.97;
+const MAX_RIDING_TILT_SINE = 0.85;
 const MAX_STOPPED_TILT_SINE = 0.45;
 
 /**
@@ -127,11 +128,15 @@ function measureNoise(values) {
 function checkDisturbed(source, force, rate) {
   const isStopped = source.hasGnss && source.speedMps < MIN_RIDING_SPEED_MPS;
   const maxTiltMps2 = GRAVITY_MPS2 * (isStopped ? MAX_STOPPED_TILT_SINE : MAX_RIDING_TILT_SINE);
+  const hasCourse = source.hasGnss && source.speedMps > 2 * MIN_RIDING_SPEED_MPS;
+  const yawRateError = rate.z - source.turnRate * Math.cos(source.leanRad);
   const forwardGravity = force.x - source.forwardMps2;
-  const leftGravity = source.hasGnss ? force.y - source.speedMps * rate.z : force.y;
+  // A car has a large lateral force and level gravity, and a leaning bike the reverse.
+  const leftGravity = Math.min(Math.abs(force.y), Math.abs(force.y - source.speedMps * rate.z));
   return (
     force.z < -0.2 * GRAVITY_MPS2 ||
     getNorm(rate) > MAX_RIDING_RATE_RAD_PER_S ||
+    (hasCourse && Math.abs(yawRateError) > MAX_YAW_RATE_ERROR_RAD_PER_S) ||
     forwardGravity ** 2 + leftGravity ** 2 > maxTiltMps2 ** 2
   );
 }

@@ -1,6 +1,6 @@
 import { GRAVITY_MPS2, INTERVAL_MS } from '../constants';
-import { interpolateAt } from '../math/filters';
-import { countFlags, findMaxIndex, findRangesBelow, mergeRanges, setFlags } from '../math/ranges';
+import { computeMovingAverage, interpolateAt } from '../math/filters';
+import { countFlags, findRangesBelow, mergeRanges, setFlags } from '../math/ranges';
 import { SERIES_FLAGS } from '../seriesFlags';
 import {
   BRAKING_DECELERATION_G,
@@ -10,9 +10,11 @@ import {
 } from '../thresholds';
 import { findCrossings, getTimeAt, listUnreliable, measureDistances } from './eventSpans';
 
-/** A zone stays whole through a dip of its deceleration that remains above this. */
-const MIN_DIP_DECELERATION_G = 0.13;
+/** A zone stays whole through a dip of its deceleration that remains above this, less noise. */
+const MIN_DIP_DECELERATION_G = 0.15;
 const MAX_DIP_SAMPLES = 15;
+/** The peak is a mean over this many samples to each side per m/s²·√s of noise. */
+const PEAK_RADIUS_PER_NOISE = 10;
 /** No road tire decelerates harder: beyond this it is a crash or a GNSS fault. */
 const MAX_DECELERATION_G = 1.8;
 /** Under vibration, a zone's loss of speed must exceed the minimum by this many deviations. */
@@ -37,13 +39,13 @@ export function detectBrakingZones(series, corners, getForwardNoise) {
       next.start - previous.end <= MAX_DIP_SAMPLES &&
       accelerationG
         .subarray(previous.end, next.start)
-        .every(value => -value > MIN_DIP_DECELERATION_G),
+        .every(value => -value > getMinDipG(getForwardNoise(next.start))),
   );
   const spans = ranges
     .map(range => ({
       ...range,
       ...findCrossings(series, range, getDeceleration, BRAKING_DECELERATION_G),
-      peakDecelG: getDeceleration(findMaxIndex(range, getDeceleration)),
+      peakDecelG: measurePeakG(accelerationG, range, getForwardNoise(range.start)),
     }))
     .filter(span => isBrakingZone(series, span, getForwardNoise(span.start)));
   spans.forEach(span => setFlags(series.flags, span, SERIES_FLAGS.BRAKING));
@@ -51,6 +53,21 @@ export function detectBrakingZones(series, corners, getForwardNoise) {
   const zones = spans.map((span, id) => describeZone(series, span, id));
   linkToCorners(zones, corners);
   return zones;
+}
+
+function getMinDipG(forwardNoise) {
+  const marginG = (MIN_Z_SCORE * Math.sqrt(forwardNoise)) / GRAVITY_MPS2;
+  return Math.max(MIN_DIP_DECELERATION_G / 3, MIN_DIP_DECELERATION_G - marginG);
+}
+
+/** The greatest of many noisy samples is too great, so noise calls for a longer mean. */
+function measurePeakG(accelerationG, { start, end }, forwardNoise) {
+  const radius = Math.min(
+    Math.floor(PEAK_RADIUS_PER_NOISE * Math.sqrt(forwardNoise)),
+    (end - start) >> 2,
+  );
+  const averages = computeMovingAverage(accelerationG.subarray(start, end), radius);
+  return -averages.reduce((min, value) => Math.min(min, value));
 }
 
 function isBrakingZone({ flags, speedMps }, span, forwardNoise) {

@@ -21,7 +21,9 @@ const MIN_EDGE_RATE_DEG_PER_S = 2;
 /** The wheel is coming down once the pitch has lost this share of its gain. */
 const LANDING_SHARE = 0.6;
 const MAX_WHEELIE_SAMPLES = 600;
-const MAX_WHEELIE_LEAN_DEG = 25;
+/** In a turn, any gyroscope error in the large rate about y looks like pitch. */
+const MAX_MEAN_LEAN_DEG = 15;
+const MIN_CONFIDENCE = 0.25;
 /** An edge is the road's when the change of slope explains more than this share of it. */
 const MAX_ROAD_SHARE = 0.5;
 /** Without an accelerometer, an edge must be faster than any change of slope. */
@@ -35,7 +37,9 @@ const MIN_UNVERIFIED_RATE_DEG_PER_S = 8;
  */
 export function detectWheelies(series, attitude, input) {
   const wheelies = [];
-  for (const interval of attitude.intervals) {
+  for (const interval of attitude.intervals.filter(
+    ({ confidence }) => confidence > MIN_CONFIDENCE,
+  )) {
     const context = { series, attitude, input, interval };
     const getPitch = createPitchReader(context);
     const lastStart = interval.end - LIFT_SAMPLES - 3;
@@ -100,11 +104,13 @@ function isWheelEdge(context, getPitch, edge) {
     Math.floor(edge.start / BINS_PER_BLOCK),
     Math.ceil(edge.end / BINS_PER_BLOCK),
   );
-  if (blocks.some(block => !block.isForcePlausible)) {
-    const durationS = (edge.end - edge.start) * INTERVAL_S;
-    return Math.abs(changeDeg) / durationS > MIN_UNVERIFIED_RATE_DEG_PER_S;
+  const roadShare = measureSlopeChangeDeg(context, edge) / changeDeg;
+  if (blocks.every(block => block.isForcePlausible)) {
+    return roadShare < MAX_ROAD_SHARE;
   }
-  return measureSlopeChangeDeg(context, edge) / changeDeg < MAX_ROAD_SHARE;
+  // A sharp crest also gives an implausible force, but one that matches the change of pitch.
+  const rateDegPerS = Math.abs(changeDeg) / ((edge.end - edge.start) * INTERVAL_S);
+  return Math.abs(roadShare - 1) > MAX_ROAD_SHARE && rateDegPerS > MIN_UNVERIFIED_RATE_DEG_PER_S;
 }
 
 /** ∫ (f·up − g) / v dt, with `up` the world vertical in the bike frame. */
@@ -160,7 +166,7 @@ function measureWheelie({ series, attitude }, getPitch, liftOff, touchdown) {
   const isWheelie =
     getLift(peak) > WHEELIE_PITCH_DEG &&
     (span.endPosition - span.startPosition) * INTERVAL_MS >= MIN_WHEELIE_DURATION_MS &&
-    Math.abs(series.leanDeg[peak]) < MAX_WHEELIE_LEAN_DEG &&
+    getMean(series.leanDeg.subarray(liftOff, touchdown).map(Math.abs)) < MAX_MEAN_LEAN_DEG &&
     countFlags(series.flags, range, NO_RIDING_LEAN_MASK & ~SERIES_FLAGS.NOT_RIDING) === 0 &&
     !(series.flags[peak] & SERIES_FLAGS.NOT_RIDING) &&
     exceedsNoise(attitude.blocks, range, getLift(peak));

@@ -19,6 +19,8 @@ const MAX_CUE_LENGTH = 2;
 const MAX_CUE_VARIANCE = (15 * RADIANS_PER_DEGREE) ** 2;
 /** Residuals of consecutive blocks are correlated, so they carry less information than their count. */
 const CORRELATION_FACTOR = 2;
+/** The least error of one block's tilt: a stuck accelerometer leaves no residual. */
+const BLOCK_TILT_VARIANCE = RADIANS_PER_DEGREE ** 2;
 const CUE_MODEL_VARIANCE = RADIANS_PER_DEGREE ** 2;
 
 /**
@@ -26,6 +28,7 @@ const CUE_MODEL_VARIANCE = RADIANS_PER_DEGREE ** 2;
  * @property {object} axes Up is the mean force of straight riding, so it includes the mean grade.
  * @property {object} rateBias Device frame, rad/s.
  * @property {number} upVariance rad², about the forward axis.
+ * @property {number} forceWeight The equivalent number of blocks with a plausible force.
  * @property {number} yawVariance rad²; Infinity when nothing shows which way is forward.
  * @property {{value: number, variance: number}} elevation Of the true forward axis above
  *   `axes.forward`, in rad. Road grade does not affect the true axis.
@@ -112,7 +115,10 @@ function fitMount(forceMoments, rateMoments, defaultForward) {
   return {
     axes,
     rateBias: rateFit.getCoefficient(0),
-    upVariance: forceFit.getVariance(0, axes.left) / GRAVITY_MPS2 ** 2,
+    upVariance:
+      forceFit.getVariance(0, axes.left) / GRAVITY_MPS2 ** 2 +
+      BLOCK_TILT_VARIANCE / (forceMoments[0] + 1e-3),
+    forceWeight: forceMoments[0],
     yawVariance: 1 / getNorm(forwardSum),
     elevation: combineEstimates(cues.map(cue => cue.elevation)),
   };

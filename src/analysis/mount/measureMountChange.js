@@ -8,6 +8,8 @@ const MAX_GRADE_CHANGE_RAD = 24 * RADIANS_PER_DEGREE;
 /** A rotation is significant when the squared z-scores of its components add up to this. */
 const MIN_CHI_SQUARE = 12;
 const MAX_YAW_VARIANCE = (20 * RADIANS_PER_DEGREE) ** 2;
+const MIN_FORCE_WEIGHT = 2;
+const MIN_LASTING_SHARE = 0.4;
 const STEP_WINDOW_BLOCKS = 7;
 const AXIS_MODEL_VARIANCE = (2.5 * RADIANS_PER_DEGREE) ** 2;
 const STEP_MODEL_VARIANCE = (1.5 * RADIANS_PER_DEGREE) ** 2;
@@ -58,6 +60,9 @@ export function getSignificantAngle(components) {
  */
 export function measureMountChange(before, after, ridingBlocks, position) {
   const { roll, yaw, pitchRad } = compareFits(before, after);
+  if (Math.min(before.forceWeight, after.forceWeight) < MIN_FORCE_WEIGHT) {
+    return 0;
+  }
   const tiltRad = getAngleRad(before.axes.up, after.axes.up);
   if (tiltRad > MAX_GRADE_CHANGE_RAD) {
     return tiltRad;
@@ -67,10 +72,10 @@ export function measureMountChange(before, after, ridingBlocks, position) {
     variance: before.elevation.variance + after.elevation.variance + AXIS_MODEL_VARIANCE,
   };
   const stepCue = measurePitchStep(before, after, ridingBlocks, position);
-  // A wheelie also steps the pitch, but does not last.
-  const isLasting = stepCue.value * pitchRad > 0.25 * stepCue.value ** 2;
-  const isSmall = stepCue.value ** 2 < MIN_CHI_SQUARE * stepCue.variance;
-  const cues = isLasting || isSmall ? [axisCue, stepCue] : [axisCue];
+  // A wheelie or a failing accelerometer can fake a cue, but leaves no lasting tilt to match it.
+  const cues = [axisCue, stepCue].filter(
+    ({ value, variance }) => value ** 2 < 4 * variance || pitchRad / value > MIN_LASTING_SHARE,
+  );
   return getSignificantAngle([roll, combineEstimates(cues), yaw]);
 }
 

@@ -19,7 +19,7 @@ export function buildEmptyAnalysis({ startT, endT, fixes }) {
   };
   const affects = ['lean', 'speed', 'position', 'corners', 'braking'];
   return {
-    ...summarizeRide(series),
+    ...summarizeRide(series, []),
     series,
     calibration: { rotation: { w: 1, x: 0, y: 0, z: 0 }, confidence: 0, recalibratedCount: 0 },
     corners: [],

@@ -4,7 +4,7 @@ import { SERIES_FLAGS } from '../seriesFlags';
 import { MIN_CALIBRATION_CONFIDENCE } from '../thresholds';
 
 /**
- * @param {object} spans Sample ranges: `gpsGaps`, `sensorGaps`, `mountChanges` and `mountIntervals`;
+ * @param {object} spans Sample ranges: `gpsGaps`, `sensorGaps`, `mountMoves` and `mountIntervals`;
  *   and `recorderGaps`, the `{startT, endT}` interruptions that the recorder stored.
  * @returns {object[]} The ride notes in time order.
  */
@@ -27,9 +27,9 @@ export function buildNotes(series, spans, firmMount) {
     ...joinSensorGaps(series, spans).map(range =>
       createNote('sensor_gap', range, ['lean', 'corners', 'braking', ...wheelies]),
     ),
-    ...spans.mountChanges
-      .filter(change => change.isMountMoved)
-      .map(range => createNote('mount_moved', range, ['lean', 'corners', ...wheelies])),
+    ...spans.mountMoves.map(range =>
+      createNote('mount_moved', range, ['lean', 'corners', ...wheelies]),
+    ),
     ...spans.mountIntervals
       .filter(interval => interval.confidence < MIN_CALIBRATION_CONFIDENCE)
       .map(range => createNote('calibration_low', range, ['lean', 'corners', ...wheelies])),

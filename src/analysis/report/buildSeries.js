@@ -39,7 +39,7 @@ export function findGpsGaps({ startT, endT, length, fixes }) {
 /**
  * Builds the 10 Hz series that the event detectors and the screens read.
  *
- * @param {{gpsGaps: object[], sensorGaps: object[], mountChanges: object[]}} spans Sample ranges.
+ * @param {{gpsGaps: object[], sensorGaps: object[], uncalibratedRanges: object[]}} spans Sample ranges.
  */
 export function buildSeries(input, attitude, spans) {
   const { startT, length } = input;
@@ -84,7 +84,7 @@ function getMedianNoise(blocks, name) {
   return getQuantile(densities, 0.5);
 }
 
-function flagSpans(flags, { gpsGaps, sensorGaps, mountChanges }, disturbedRanges) {
+function flagSpans(flags, { gpsGaps, sensorGaps, uncalibratedRanges }, disturbedRanges) {
   for (const range of gpsGaps) {
     setFlags(flags, range, GPS_GAP);
     // A gap at an end of the ride has no fix on one side to correct the speed.
@@ -101,7 +101,7 @@ function flagSpans(flags, { gpsGaps, sensorGaps, mountChanges }, disturbedRanges
     setFlags(flags, range, SENSOR_GAP);
     setFlags(flags, { start, end }, LEAN_UNRELIABLE);
   }
-  mountChanges.forEach(range => setFlags(flags, range, LEAN_UNRELIABLE));
+  uncalibratedRanges.forEach(range => setFlags(flags, range, LEAN_UNRELIABLE));
   disturbedRanges.forEach(range => setFlags(flags, range, LEAN_UNRELIABLE, DISTURBANCE_MARGIN));
 }
 

@@ -5,8 +5,11 @@ import { LEAN_BAND_COUNT, LEAN_BAND_WIDTH_DEG } from '../thresholds';
 
 const { GPS_GAP, NOT_RIDING } = SERIES_FLAGS;
 
+/** How far a peak between two fixes can exceed both; more than that is accelerometer noise. */
+const MAX_SPEED_BETWEEN_FIXES_MPS = 0.3;
+
 /** Totals, maxima and time per lean band, from riding samples only. */
-export function summarizeRide(series) {
+export function summarizeRide(series, fixes) {
   const { length, leanDeg, speedMps, flags } = series;
   const leftCounts = new Array(LEAN_BAND_COUNT).fill(0);
   const rightCounts = new Array(LEAN_BAND_COUNT).fill(0);
@@ -43,6 +46,7 @@ export function summarizeRide(series) {
     }
   }
 
+  const maxFixSpeedMps = fixes.reduce((max, fix) => Math.max(max, fix.speedMps), 0);
   const getTime = index => (index < 0 ? null : getTimeAt(series, index));
   const getPosition = index =>
     index < 0 ? null : { lat: series.lat[index], lon: series.lon[index] };
@@ -53,7 +57,7 @@ export function summarizeRide(series) {
       ridingEndT: getTime(lastRiding < 0 ? length - 1 : lastRiding),
       distanceM: series.distanceM[length - 1],
       movingTimeS: toSeconds(Math.min(ridingCount, length - 1)),
-      maxSpeedMps,
+      maxSpeedMps: Math.min(maxSpeedMps, maxFixSpeedMps + MAX_SPEED_BETWEEN_FIXES_MPS),
       maxLeanLeftDeg: left.leanDeg,
       maxLeanRightDeg: right.leanDeg,
       maxLeanLeftAt: getPosition(left.index),
