@@ -1,5 +1,5 @@
 import { getHeadingDeg } from '../src/geo/geodesy';
-import { getSamplePosition } from '../src/sharing/trimRide';
+import { getSamplePosition } from '../src/sharing/seriesSamples';
 import { buildRouteRide } from './buildRouteRide';
 
 export const ROUTE_ORIGIN = { lat: 46.5, lon: 10.4 };

@@ -12,7 +12,7 @@ export async function createSharingServices({ lengthM, isShared = false } = {}) 
   const friend = await createFriend(services, 'rider_two');
   const ride = await storeRouteRide(rideStore, { lengthM });
   if (isShared) {
-    const { sharedRide } = buildSharePreview({
+    const { sharedRide } = await buildSharePreview({
       ride,
       series: await rideStore.readSeries(ride.id),
       corners: [],

@@ -1,10 +1,6 @@
 import { buildSharePreview } from '../sharing/buildSharePreview';
-import {
-  deletePrivacyZone,
-  readHiddenCircles,
-  readPrivacy,
-  savePrivacyZone,
-} from '../storage/privacyStorage';
+import { deletePrivacyZone, readPrivacy, savePrivacyZone } from '../storage/privacyStorage';
+import { readTrimmingInput } from '../storage/readTrimmingInput';
 import { localApi } from './localApi';
 import { useSettings } from './settings';
 
@@ -27,15 +23,13 @@ async function readRecentRoutes({ rideStore }) {
   return results.filter(({ status }) => status === 'fulfilled').map(({ value }) => value);
 }
 
-async function readSharePreview({ keyValueStore, rideStore }, rideId, name) {
-  const [ride, overview, { corners }, series] = await Promise.all([
-    rideStore.getRide(rideId),
-    rideStore.readOverview(rideId),
-    rideStore.readEvents(rideId),
-    rideStore.readSeries(rideId),
-  ]);
-  const circles = await readHiddenCircles(keyValueStore, overview.ride);
-  return buildSharePreview({ ride: { ...ride, name }, series, corners, circles });
+const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve));
+
+async function readSharePreview(services, rideId, name) {
+  const ride = { ...(await services.rideStore.getRide(rideId)), name };
+  const input = await readTrimmingInput(services, rideId);
+  // Immer skips a frozen value; it would otherwise walk every point of the upload.
+  return Object.freeze(await buildSharePreview({ ride, ...input }, yieldToEventLoop));
 }
 
 const privacyApi = localApi.enhanceEndpoints({ addTagTypes: ['PrivacyZones'] }).injectEndpoints({
@@ -50,6 +44,7 @@ const privacyApi = localApi.enhanceEndpoints({ addTagTypes: ['PrivacyZones'] }).
           readSharePreview(services, rideId, name),
       providesTags: ['PrivacyZones'],
       keepUnusedDataFor: 0,
+      structuralSharing: false,
     }),
     saveZone: builder.mutation({
       query: zone => services => savePrivacyZone(services.keyValueStore, zone),

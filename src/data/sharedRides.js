@@ -1,4 +1,4 @@
-import { doesTrackTouchCircle } from '../sharing/hiddenCircles';
+import { doesTrackTouchCircle } from '../sharing/markCrossingLines';
 import { buildSharedDisplayTrack, decodeSharedTrack } from '../sharing/sharedTrack';
 import { updateRide } from './rides';
 import { listAllPages, serverApi } from './serverApi';

@@ -38,9 +38,9 @@ export function ExportScreen({ route }) {
   const ride = useRide(route.params.rideId);
   const { data: preview } = useSharePreview(ride);
   const transfer = useFileTransfer();
-  const [choices, setChoices] = useState({ format: 'gpx', hidesPlaces: true });
-  const { format, hidesPlaces } = choices;
-  const isTrimmed = hidesPlaces && format !== 'samples';
+  const [choices, setChoices] = useState({ format: 'gpx', isTrimEnabled: true });
+  const { format, isTrimEnabled } = choices;
+  const isTrimmed = isTrimEnabled && format !== 'samples';
   const emptyReason = findEmptyReason({ ride, format, isTrimmed, preview });
   const header = { title: t('backup.export.title'), subtitle: ride.name };
 
@@ -108,8 +108,8 @@ export function ExportScreen({ route }) {
             icon={ShieldCheck}
             title={t('backup.export.trim')}
             subtitle={t('backup.export.trimHint')}
-            isOn={hidesPlaces}
-            onChange={isOn => changeChoices({ hidesPlaces: isOn })}
+            isOn={isTrimEnabled}
+            onChange={isOn => changeChoices({ isTrimEnabled: isOn })}
           />
         </ListGroup>
       )}

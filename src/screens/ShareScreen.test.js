@@ -4,7 +4,7 @@ import { pressButton, renderApp } from '../../test/renderApp';
 import { ROUTE_START } from '../../test/storeRouteRide';
 import { ApiError } from '../api/ApiError';
 import { offsetPosition } from '../geo/geodesy';
-import { doesTrackTouchCircle } from '../sharing/hiddenCircles';
+import { doesTrackTouchCircle } from '../sharing/markCrossingLines';
 import { decodeSharedTrack } from '../sharing/sharedTrack';
 import { savePrivacyZone } from '../storage/privacyStorage';
 

@@ -2,7 +2,8 @@ import { simulateRide } from '../../dev/simulator/simulateRide';
 import { analyzeRecording } from '../analysis/analyzeRecording';
 import { getDistanceM } from '../geo/geodesy';
 import { buildSharePreview } from './buildSharePreview';
-import { doesTrackTouchCircle, getHiddenCircles } from './hiddenCircles';
+import { getHiddenCircles } from './hiddenCircles';
+import { doesTrackTouchCircle } from './markCrossingLines';
 import { decodeSharedTrack } from './sharedTrack';
 
 const HOME = { lat: 46.52, lon: 10.44 };
@@ -14,7 +15,7 @@ async function previewRecording(recording, { crop = null, trimM = 300 } = {}) {
   const { ride, series, corners } = await analyzeRecording(recording, { firmMount: true, crop });
   const endpointOffset = { eastM: 0, northM: 0 };
   const circles = getHiddenCircles(ride, { trimM, endpointOffset, zones: [] });
-  return { ride, ...buildSharePreview({ ride: STORED_RIDE, series, corners, circles }) };
+  return { ride, ...(await buildSharePreview({ ride: STORED_RIDE, series, corners, circles })) };
 }
 
 const doesUploadTouch = ({ sharedRide }, centre) =>

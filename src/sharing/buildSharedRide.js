@@ -1,10 +1,9 @@
 import polyline from '@mapbox/polyline';
 import { NO_RIDING_LEAN_MASK } from '../analysis/seriesFlags';
-import { getRangeLengthM, getSampleT } from './trimRide';
+import { getRangeLengthM, getSampleT, roundTo } from './seriesSamples';
 
 export const POLYLINE_PRECISION = 5;
 
-const roundTo = (value, digitCount) => Math.round(value * 10 ** digitCount) / 10 ** digitCount;
 const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
 
 /**

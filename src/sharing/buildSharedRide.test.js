@@ -2,7 +2,8 @@ import { buildRouteRide } from '../../test/buildRouteRide';
 import { SERIES_FLAGS } from '../analysis/seriesFlags';
 import { getDistanceM, getLocalOffset, offsetPosition } from '../geo/geodesy';
 import { buildSharedRide } from './buildSharedRide';
-import { doesTrackTouchCircle, getHiddenCircles } from './hiddenCircles';
+import { getHiddenCircles } from './hiddenCircles';
+import { doesTrackTouchCircle } from './markCrossingLines';
 import { decodeSharedTrack } from './sharedTrack';
 import { trimRide } from './trimRide';
 

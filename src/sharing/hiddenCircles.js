@@ -1,4 +1,4 @@
-import { getLocalOffset, METERS_PER_LATITUDE_DEGREE, offsetPosition } from '../geo/geodesy';
+import { offsetPosition } from '../geo/geodesy';
 
 /**
  * A hidden circle is this much larger than the rider's own and its centre is offset by up to this
@@ -47,37 +47,4 @@ function createHiddenCircle(centre, radiusM, offset) {
     ...offsetPosition(centre, offset),
     radiusM: radiusM + MAX_OFFSET_M + ROUNDING_MARGIN_M,
   };
-}
-
-/** Returns the latitudes between which `circle` lies, for a cheap rejection test. */
-export function getLatitudeBounds(circle) {
-  const radiusDeg = circle.radiusM / METERS_PER_LATITUDE_DEGREE;
-  return { minLat: circle.lat - radiusDeg, maxLat: circle.lat + radiusDeg };
-}
-
-/** Whether the straight line between two positions, its ends included, touches `circle`. */
-export function doesLineTouchCircle(from, to, circle) {
-  const start = getLocalOffset(circle, from);
-  // Measured from `from`, so that a line across the circle's antimeridian stays short.
-  const line = getLocalOffset({ lat: circle.lat, lon: from.lon }, to);
-  const eastM = line.eastM;
-  const northM = line.northM - start.northM;
-  const squaredLength = eastM * eastM + northM * northM;
-  const projection = -(start.eastM * eastM + start.northM * northM);
-  const nearestFraction = squaredLength && Math.min(1, Math.max(0, projection / squaredLength));
-  const distanceM = Math.hypot(
-    start.eastM + nearestFraction * eastM,
-    start.northM + nearestFraction * northM,
-  );
-  return distanceM <= circle.radiusM;
-}
-
-/**
- * Whether any line of a track touches `circle`.
- * @param {{lat: number, lon: number}[][]} track
- */
-export function doesTrackTouchCircle(track, circle) {
-  return track.some(section =>
-    section.some((point, index) => doesLineTouchCircle(section[index - 1] ?? point, point, circle)),
-  );
 }

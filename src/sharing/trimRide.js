@@ -1,7 +1,7 @@
 import { findRanges } from '../analysis/math/ranges';
 import { SERIES_FLAGS } from '../analysis/seriesFlags';
-import { getMetersPerLongitudeDegree, wrapDegrees } from '../geo/geodesy';
-import { doesLineTouchCircle, getLatitudeBounds } from './hiddenCircles';
+import { markCrossingLines } from './markCrossingLines';
+import { getRangeLengthM, getSampleIndex, getSampleT } from './seriesSamples';
 
 // Shorter pieces are position noise on a circle's edge, and would only outline that circle.
 const MIN_RANGE_LENGTH_M = 20;
@@ -16,37 +16,26 @@ const POINT_INTERVAL_MS = 1000;
  * not in a GPS gap: a position bridged through a gap points at the fix on the far side, which may
  * be hidden. A corner is retained only when all of it is.
  * @param {{series: object, corners: object[], circles: import('./hiddenCircles').Circle[]}} ride
+ *   `corners` are in time order.
  * @returns {{ranges: Range[], sections: number[][], corners: object[]}} `sections` holds, for
  *   each range, the series indexes to draw: one a second plus each apex, and no line between two
  *   of them touches a circle.
  */
 export function trimRide({ series, corners, circles }) {
+  const { flags } = series;
   const { GPS_GAP } = SERIES_FLAGS;
-  const removedMask = series.flags.map(flags => flags & GPS_GAP);
-  circles.forEach(circle => markCircle(series, circle, removedMask));
-  const ranges = findRanges(series.length, index => !removedMask[index]).filter(
+  const crossings = markCrossingLines(series, circles);
+  const isRetained = index => !(flags[index] & GPS_GAP || crossings[index] || crossings[index - 1]);
+  const ranges = findRanges(series.length, isRetained).filter(
     range => getRangeLengthM(series, range) >= MIN_RANGE_LENGTH_M,
   );
 
   const retainedCorners = corners.filter(corner => isCornerRetained(series, corner, ranges));
-  const apexIndexes = new Set(
-    retainedCorners.map(({ apexT }) => Math.round((apexT - series.startT) / series.intervalMs)),
+  const apexIndexes = retainedCorners.map(({ apexT }) => getSampleIndex(series, apexT));
+  const sections = ranges.map(range =>
+    replaceCrossingChords(series, selectIndexes(series, range, apexIndexes), circles),
   );
-  const sections = ranges.map(range => selectIndexes(series, range, apexIndexes, circles));
   return { ranges, sections, corners: retainedCorners };
-}
-
-/** Time of a series sample, in ms on the recording's clock. */
-export function getSampleT(series, index) {
-  return series.startT + index * series.intervalMs;
-}
-
-export function getSamplePosition(series, index) {
-  return { lat: series.lat[index], lon: series.lon[index] };
-}
-
-export function getRangeLengthM(series, { start, end }) {
-  return series.distanceM[end - 1] - series.distanceM[start];
 }
 
 // Turn-in can precede a corner's start and throttle-on can follow its end, so both count.
@@ -58,59 +47,28 @@ function isCornerRetained(series, { startT, turnInT, throttleOnT, endT }, ranges
   );
 }
 
-/** Marks both ends of every line between consecutive samples that touches `circle`. */
-function markCircle(series, circle, mask) {
-  const { lat, lon, length } = series;
-  const { minLat, maxLat } = getLatitudeBounds(circle);
-  const radiusLonDeg = circle.radiusM / getMetersPerLongitudeDegree(circle.lat);
-  for (let index = 1; index < length; index++) {
-    const fromLat = lat[index - 1];
-    const toLat = lat[index];
-    if ((fromLat < minLat && toLat < minLat) || (fromLat > maxLat && toLat > maxLat)) {
-      continue;
-    }
-    const reachLonDeg = radiusLonDeg + Math.abs(lon[index] - lon[index - 1]);
-    if (
-      Math.abs(wrapDegrees(lon[index] - circle.lon)) <= reachLonDeg &&
-      doesChordTouchCircle(series, index - 1, index, circle)
-    ) {
-      mask[index - 1] = 1;
-      mask[index] = 1;
-    }
-  }
-}
-
-function doesChordTouchCircle(series, fromIndex, toIndex, circle) {
-  const from = getSamplePosition(series, fromIndex);
-  return doesLineTouchCircle(from, getSamplePosition(series, toIndex), circle);
-}
-
-function selectIndexes(series, { start, end }, apexIndexes, circles) {
+/** The ends of `range`, the apexes in it, and one index a second after each of those. */
+function selectIndexes(series, { start, end }, apexIndexes) {
   const stride = Math.round(POINT_INTERVAL_MS / series.intervalMs);
-  const boundedCircles = circles.map(circle => ({ ...circle, ...getLatitudeBounds(circle) }));
-  const indexes = [start];
-  let fromIndex = start;
-  for (let index = start + 1; index < end; index++) {
-    if (index - fromIndex < stride && index < end - 1 && !apexIndexes.has(index)) {
-      continue;
+  const innerIndexes = apexIndexes.filter(index => index > start && index < end - 1);
+  const indexes = [];
+  let index = start;
+  for (const requiredIndex of [...innerIndexes, end - 1]) {
+    for (; index < requiredIndex; index += stride) {
+      indexes.push(index);
     }
-    // Where the road bends around a circle the chord can cut it, so every sample is kept there.
-    const isChordHidden = doesChordTouchAnyCircle(series, fromIndex, index, boundedCircles);
-    for (let keptIndex = isChordHidden ? fromIndex + 1 : index; keptIndex <= index; keptIndex++) {
-      indexes.push(keptIndex);
-    }
-    fromIndex = index;
+    index = requiredIndex;
   }
-  return indexes;
+  return [...indexes, end - 1];
 }
 
-function doesChordTouchAnyCircle(series, fromIndex, toIndex, boundedCircles) {
-  const southLat = Math.min(series.lat[fromIndex], series.lat[toIndex]);
-  const northLat = Math.max(series.lat[fromIndex], series.lat[toIndex]);
-  return boundedCircles.some(
-    circle =>
-      northLat >= circle.minLat &&
-      southLat <= circle.maxLat &&
-      doesChordTouchCircle(series, fromIndex, toIndex, circle),
+/** Where the road bends around a circle a chord can cut it, so every sample is kept there. */
+function replaceCrossingChords({ lat, lon }, indexes, circles) {
+  const path = { lat: indexes.map(index => lat[index]), lon: indexes.map(index => lon[index]) };
+  const crossings = markCrossingLines(path, circles);
+  return indexes.flatMap((index, pointIndex) =>
+    crossings[pointIndex]
+      ? Array.from({ length: indexes[pointIndex + 1] - index }, (_, offset) => index + offset)
+      : index,
   );
 }

@@ -1,5 +1,6 @@
-// Bytes cross to native code as base64 strings, so large transfers are split to bound memory.
-const MAX_TRANSFER_BYTES = 1024 * 1024;
+// Bytes cross to native code as base64, converted in JavaScript. Large transfers are split, which
+// bounds both the memory and the time for which one conversion blocks the screen.
+const MAX_TRANSFER_BYTES = 256 * 1024;
 
 /** Reads `length` bytes at `position` into a new, aligned buffer. Rejects if the file is shorter. */
 export async function readByteRange(fileSystem, path, position, length) {

@@ -1,18 +1,13 @@
 // A selection is `{startT, endT}` in ms since the ride's start, like a stored crop.
 import { MIN_RIDE_DISTANCE_M, MIN_RIDE_DURATION_S } from '../../analysis/thresholds';
-import { getSamplePosition } from '../../sharing/trimRide';
+import { getSampleIndex, getSamplePosition } from '../../sharing/seriesSamples';
 
 const MIN_IDLE_END_MS = 5 * 60 * 1000;
 /** Kept after the last riding moment, so that the final braking and stop stay in the ride. */
 const STOP_MARGIN_MS = 10000;
 
-function getSeriesIndex(series, t) {
-  const index = Math.round((t - series.startT) / series.intervalMs);
-  return Math.max(0, Math.min(series.length - 1, index));
-}
-
 export function getPositionAt(series, t) {
-  return getSamplePosition(series, getSeriesIndex(series, t));
+  return getSamplePosition(series, getSampleIndex(series, t));
 }
 
 /**
@@ -34,7 +29,7 @@ export function moveEdge(selection, edge, t, bounds) {
 
 export function measureSelection(series, { startT, endT }) {
   const durationS = (endT - startT) / 1000;
-  const [startM, endM] = [startT, endT].map(t => series.distanceM[getSeriesIndex(series, t)]);
+  const [startM, endM] = [startT, endT].map(t => series.distanceM[getSampleIndex(series, t)]);
   const distanceM = endM - startM;
   const isLongEnough = durationS >= MIN_RIDE_DURATION_S && distanceM >= MIN_RIDE_DISTANCE_M;
   return { durationS, distanceM, isLongEnough };
@@ -50,7 +45,7 @@ function clipSection(section, series, fromT, toT) {
   const buildPoint = t => ({
     t,
     ...getPositionAt(series, t),
-    leanDeg: series.leanDeg[getSeriesIndex(series, t)],
+    leanDeg: series.leanDeg[getSampleIndex(series, t)],
   });
   return [
     buildPoint(startT),

@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { getSampleIndex, roundTo } from '../../sharing/seriesSamples';
 
 // Without it, Excel reads the file in a legacy encoding and garbles the ride's name.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -10,15 +11,12 @@ const SPEED_UNITS = {
   imperial: { suffix: 'mph', sizeMps: 0.44704 },
 };
 
-const round = (value, decimals) => Number(value.toFixed(decimals));
-
 // Corners are renumbered and their times are absolute: an id or a time since the start would tell
 // how far away a trimmed start is.
 function buildRow({ ride, series, units }, corner, index) {
   const { suffix, sizeMps } = SPEED_UNITS[units];
-  const nearestIndex = Math.round((corner.apexT - series.startT) / series.intervalMs);
-  const apexIndex = Math.max(0, Math.min(series.length - 1, nearestIndex));
-  const getOffsetS = t => (t === null ? null : round((t - corner.startT) / 1000, 2));
+  const apexIndex = getSampleIndex(series, corner.apexT);
+  const getOffsetS = t => (t === null ? null : roundTo((t - corner.startT) / 1000, 2));
   return {
     ride: ride.name,
     corner: index + 1,
@@ -28,12 +26,12 @@ function buildRow({ ride, series, units }, corner, index) {
     turn_in_s: getOffsetS(corner.turnInT),
     apex_s: getOffsetS(corner.apexT),
     throttle_on_s: getOffsetS(corner.throttleOnT),
-    max_lean_deg: round(corner.maxLeanDeg, 1),
-    [`entry_speed_${suffix}`]: round(corner.entrySpeed / sizeMps, 1),
-    [`apex_speed_${suffix}`]: round(corner.apexSpeed / sizeMps, 1),
-    [`exit_speed_${suffix}`]: round(corner.exitSpeed / sizeMps, 1),
-    apex_lat: round(series.lat[apexIndex], 6),
-    apex_lon: round(series.lon[apexIndex], 6),
+    max_lean_deg: roundTo(corner.maxLeanDeg, 1),
+    [`entry_speed_${suffix}`]: roundTo(corner.entrySpeed / sizeMps, 1),
+    [`apex_speed_${suffix}`]: roundTo(corner.apexSpeed / sizeMps, 1),
+    [`exit_speed_${suffix}`]: roundTo(corner.exitSpeed / sizeMps, 1),
+    apex_lat: roundTo(series.lat[apexIndex], 6),
+    apex_lon: roundTo(series.lon[apexIndex], 6),
     unreliable: corner.unreliable.join(' '),
   };
 }

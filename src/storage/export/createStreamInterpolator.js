@@ -23,15 +23,19 @@ export function createStreamInterpolator(stream) {
   let cursor = 0;
   let nextChunkIndex = 0;
 
-  const getLastT = () => samples[samples.length - 1]?.[0] ?? -Infinity;
+  const getTimeFromEnd = offset => samples[samples.length - offset]?.[0] ?? -Infinity;
 
   return {
     async loadUntil(endT) {
       samples = samples.slice(cursor);
       cursor = 0;
-      while (getLastT() < endT && nextChunkIndex < stream.chunkCount) {
+      // A chunk's last sample is only known to be in order once the next chunk has been read.
+      while (getTimeFromEnd(2) < endT && nextChunkIndex < stream.chunkCount) {
         const chunk = await stream.readChunk(nextChunkIndex++);
-        samples = samples.concat(listOrderedSamples(chunk, getLastT()));
+        if (getTimeFromEnd(1) > chunk.timestampMs[0]) {
+          samples.pop();
+        }
+        samples = samples.concat(listOrderedSamples(chunk, getTimeFromEnd(1)));
       }
     },
 

@@ -1,39 +1,32 @@
 import { trimRide } from '../../sharing/trimRide';
 import { prepareTransferDirectory, removeTransferFiles, TransferError } from '../fileTransfer';
-import { readHiddenCircles } from '../privacyStorage';
+import { readTrimmingInput } from '../readTrimmingInput';
 import { buildCornersCsv } from './buildCornersCsv';
 import { buildExportFileName } from './buildExportFileName';
-import { buildGpx } from './buildGpx';
+import { writeGpxFile } from './writeGpxFile';
 import { writeSampleCsvFiles } from './writeSampleCsvFiles';
 
 // Share of the progress bar for writing the CSV files; compressing them takes the rest.
 const CSV_SHARE = 0.9;
 
-/**
- * Reads what a GPX or corner export of a ride contains.
- * @returns {Promise<{series: object, sections: number[][], corners: object[]}>} See `trimRide`.
- */
-export async function readExportContent({ keyValueStore, rideStore }, rideId, isTrimmed) {
-  const [overview, { corners }, series] = await Promise.all([
-    rideStore.readOverview(rideId),
-    rideStore.readEvents(rideId),
-    rideStore.readSeries(rideId),
-  ]);
-  const circles = isTrimmed ? await readHiddenCircles(keyValueStore, overview.ride) : [];
-  const retained = trimRide({ series, corners, circles });
+async function readExportContent(services, { ride, isTrimmed }) {
+  const { series, corners, circles } = await readTrimmingInput(services, ride.id);
+  const retained = trimRide({ series, corners, circles: isTrimmed ? circles : [] });
   return { series, sections: retained.sections, corners: isTrimmed ? retained.corners : corners };
 }
 
-async function writeGpx(services, path, { ride, isTrimmed }) {
-  const { series, sections } = await readExportContent(services, ride.id, isTrimmed);
+async function writeGpx(services, path, options) {
+  const { ride } = options;
+  const { series, sections } = await readExportContent(services, options);
   if (sections.length === 0) {
     throw new TransferError('no_track', `No part of ride "${ride.id}" can be exported`);
   }
-  await services.fileSystem.writeText(path, buildGpx(ride, series, sections));
+  await writeGpxFile(services.fileSystem, path, { ride, series, sections }, options);
 }
 
-async function writeCorners(services, path, { ride, isTrimmed, units }) {
-  const { series, corners } = await readExportContent(services, ride.id, isTrimmed);
+async function writeCorners(services, path, options) {
+  const { ride, units } = options;
+  const { series, corners } = await readExportContent(services, options);
   if (corners.length === 0) {
     throw new TransferError('no_corners', `No corner of ride "${ride.id}" can be exported`);
   }

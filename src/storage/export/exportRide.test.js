@@ -85,6 +85,32 @@ describe('GPX', () => {
     ]);
   });
 
+  it('has each point of a ride longer than one batch once, in order', async () => {
+    analysis = buildRouteAnalysis({ distanceM: 50000, cornerStartTs: [] });
+
+    const times = listPoints(await exportGpx({ isTrimmed: false })).map(({ time }) => time);
+
+    expect(times.map(time => (Date.parse(time) - Date.parse(times[0])) / 1000)).toEqual(
+      Array.from({ length: 2501 }, (_, index) => index),
+    );
+  });
+
+  it('has no lean where the phone was handled', async () => {
+    analysis.series.leanDeg[0] = 80;
+    analysis.series.flags[0] = SERIES_FLAGS.NOT_RIDING;
+
+    const [point] = listPoints(await exportGpx({ isTrimmed: false }));
+
+    expect(point.extensions).toEqual({ 'tornante:speedMps': '20.00' });
+  });
+
+  it('is refused when an append reports success and writes nothing', async () => {
+    const ride = await storeTestRide(services.rideStore, 'a', { analysis });
+    services.fileSystem.setDropsAppends(true);
+
+    await expect(exportRide(services, { ride, format: 'gpx' })).rejects.toThrow('has 0 bytes');
+  });
+
   it('omits both ends and the zones by default', async () => {
     await savePrivacyZone(services.keyValueStore, ZONE);
 
@@ -109,10 +135,10 @@ describe('GPX', () => {
   });
 
   it('keeps a name with markup as text', async () => {
-    const xml = await exportText('gpx', { name: '</name><x a="1">&amp; ]]> 🏍\u0000' });
+    const xml = await exportText('gpx', { name: '</trk><x a="1">&amp; ]]> 🏍\u0000\uD83C' });
 
     expect(XMLValidator.validate(xml)).toBe(true);
-    expect(parser.parse(xml).gpx.trk.name).toBe('</name><x a="1">&amp; ]]> 🏍');
+    expect(parser.parse(xml).gpx.trk.name).toBe('</trk><x a="1">&amp; ]]> 🏍');
   });
 });
 
@@ -210,13 +236,16 @@ describe('raw samples', () => {
     expect(motion[1]).toBe('500.0,0.0000,0.0000,1.0000,,,');
   });
 
-  it('ignore one gyroscope timestamp far in the future', async () => {
+  it.each([1, 4095])('ignore a gyroscope timestamp far in the future at index %d', async index => {
+    const times = Array.from({ length: 5000 }, (_, timeIndex) => timeIndex * 10);
+    times[index] = 9e6;
+
     const { motion } = await exportSampleLines(writer => {
-      [0, 9e6, 10, 20].forEach(t => writer.addRotationRate(t, 1, 1, 1));
-      writer.addAcceleration(15, 0, 0, 1);
+      times.forEach(t => writer.addRotationRate(t, 1, 1, 1));
+      writer.addAcceleration(45005, 0, 0, 1);
     });
 
-    expect(motion[1]).toBe('15.0,0.0000,0.0000,1.0000,1.00000,1.00000,1.00000');
+    expect(motion[1]).toBe('45005.0,0.0000,0.0000,1.0000,1.00000,1.00000,1.00000');
   });
 });
 

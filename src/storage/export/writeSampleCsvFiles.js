@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
-import { verifyFileSize } from '../fileOperations';
 import { assertFreeSpace, assertNotCancelled } from '../fileTransfer';
 import { createStreamInterpolator } from './createStreamInterpolator';
+import { createTextFile } from './createTextFile';
 
 const MOTION_HEADER = ['t_ms', 'ax', 'ay', 'az', 'gx', 'gy', 'gz'];
 const POSITION_HEADER = ['t_ms', 'lat', 'lon', 'speed_mps', 'heading_deg', 'h_acc_m'];
@@ -14,14 +14,8 @@ const REQUIRED_BYTES_PER_ROW = 100;
 const formatNumber = (value, decimals) => (Number.isFinite(value) ? value.toFixed(decimals) : '');
 
 async function createCsvFile(fileSystem, path, header) {
-  let sizeBytes = 0;
-  async function appendRows(rows) {
-    const text = `${Papa.unparse(rows, { newline: '\n' })}\n`;
-    await fileSystem.appendText(path, text);
-    // The text is ASCII, so its length is its size.
-    sizeBytes += text.length;
-    await verifyFileSize(fileSystem, path, sizeBytes);
-  }
+  const appendText = await createTextFile(fileSystem, path);
+  const appendRows = rows => appendText(`${Papa.unparse(rows, { newline: '\n' })}\n`);
   await appendRows([header]);
   return appendRows;
 }
