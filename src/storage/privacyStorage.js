@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import * as v from 'valibot';
+import { getDistanceM } from '../geo/geodesy';
 import { createOffset, getHiddenCircles, MAX_OFFSET_M } from '../sharing/hiddenCircles';
 import { createTaskQueue } from './createTaskQueue';
 import { readSettings } from './settingsStorage';
@@ -32,6 +33,8 @@ const zoneSchema = v.object({
 export const privacySchema = v.object({
   endpointOffset: v.nullable(offsetSchema),
   zones: v.array(zoneSchema),
+  // Only the offset of the last deleted zone is kept, and nothing of its position.
+  deletedZoneOffset: v.optional(offsetSchema),
 });
 
 /** @typedef {v.InferOutput<typeof privacySchema>} Privacy */
@@ -66,18 +69,25 @@ export async function readHiddenCircles(keyValueStore, analysedRide) {
 }
 
 /**
- * Adds a zone, or replaces the one with that `id`. An edited zone keeps its offset, because fresh
- * offsets would average out to the centre.
+ * Adds a zone, or replaces the one with that `id`. Different offsets around one position average
+ * out to it. So an edited zone keeps its offset, and a new zone takes that of a zone around the
+ * same position, or else that of the zone deleted last, which the rider may be drawing again.
  * @param {{id?: string, name: string, lat: number, lon: number, radiusM: number}} zone
  */
 export async function savePrivacyZone(keyValueStore, { id = createUuid(), ...fields }) {
   await updatePrivacy(keyValueStore, privacy => {
-    const storedZone = privacy.zones.find(zone => zone.id === id);
-    const savedZone = { ...fields, id, offset: storedZone?.offset ?? createSecretOffset() };
-    const zones = storedZone
-      ? privacy.zones.map(zone => (zone === storedZone ? savedZone : zone))
-      : [...privacy.zones, savedZone];
-    return { ...privacy, zones };
+    const { zones, deletedZoneOffset } = privacy;
+    if (zones.some(zone => zone.id === id)) {
+      const editZone = zone => (zone.id === id ? { ...zone, ...fields } : zone);
+      return { ...privacy, zones: zones.map(editZone) };
+    }
+    const overlappingOffset = findOverlappingZone(zones, fields)?.offset;
+    const offset = overlappingOffset ?? deletedZoneOffset ?? createSecretOffset();
+    return {
+      ...privacy,
+      zones: [...zones, { ...fields, id, offset }],
+      deletedZoneOffset: overlappingOffset && deletedZoneOffset,
+    };
   });
 }
 
@@ -85,25 +95,38 @@ export async function deletePrivacyZone(keyValueStore, zoneId) {
   await updatePrivacy(keyValueStore, privacy => ({
     ...privacy,
     zones: privacy.zones.filter(zone => zone.id !== zoneId),
+    deletedZoneOffset: privacy.zones.find(zone => zone.id === zoneId)?.offset,
   }));
 }
 
 /**
- * Merges a backup's document into the stored one. A zone that is already here stays as it is. The
- * backup's offset for starts and ends replaces this phone's, since earlier shares were cut with it.
+ * Merges a backup's document into the stored one; no zone is moved, resized or removed. Earlier
+ * shares were cut with the backup's offsets, so they replace this phone's for starts and ends, and
+ * for a zone that the rider drew again before restoring.
  * @param {Privacy} backupPrivacy
  * @returns {Promise<{addedZoneCount: number}>}
  */
 export async function mergePrivacy(keyValueStore, backupPrivacy) {
   let addedZones;
-  await updatePrivacy(keyValueStore, ({ endpointOffset, zones }) => {
+  await updatePrivacy(keyValueStore, privacy => {
+    const { endpointOffset, zones } = privacy;
     addedZones = backupPrivacy.zones.filter(({ id }) => !zones.some(zone => zone.id === id));
+    const adoptOffset = zone => ({
+      ...zone,
+      offset: (findOverlappingZone(addedZones, zone) ?? zone).offset,
+    });
     return {
+      ...privacy,
       endpointOffset: backupPrivacy.endpointOffset ?? endpointOffset,
-      zones: [...zones, ...addedZones],
+      zones: [...zones.map(adoptOffset), ...addedZones],
     };
   });
   return { addedZoneCount: addedZones.length };
+}
+
+/** The first of `zones` that contains the centre of `circle`, or whose centre `circle` contains. */
+function findOverlappingZone(zones, circle) {
+  return zones.find(zone => getDistanceM(zone, circle) <= Math.max(zone.radiusM, circle.radiusM));
 }
 
 /** Applies `transform` to the stored document. Updates run one at a time, so none is lost. */

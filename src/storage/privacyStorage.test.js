@@ -39,6 +39,41 @@ it('keeps the offset of a zone that is moved and resized', async () => {
   ]);
 });
 
+it('gives a second zone around the same position the offset of the first', async () => {
+  await savePrivacyZone(store, HOME_ZONE);
+
+  await savePrivacyZone(store, { ...HOME_ZONE, id: 'street', lat: 46.001 });
+
+  const { zones } = await readPrivacy(store);
+  expect(zones[1].offset).toEqual(zones[0].offset);
+});
+
+describe('after a zone is deleted', () => {
+  let deletedOffset;
+  beforeEach(async () => {
+    await savePrivacyZone(store, HOME_ZONE);
+    deletedOffset = (await readPrivacy(store)).zones[0].offset;
+    await deletePrivacyZone(store, 'home');
+  });
+
+  it('stores nothing of it but its offset', async () => {
+    expect(await readPrivacy(store)).toEqual({
+      endpointOffset: null,
+      zones: [],
+      deletedZoneOffset: deletedOffset,
+    });
+  });
+
+  it('gives its offset to the next zone only', async () => {
+    await savePrivacyZone(store, { ...HOME_ZONE, id: 'redrawn' });
+    await savePrivacyZone(store, WORK_ZONE);
+
+    const { zones } = await readPrivacy(store);
+    expect(zones[0].offset).toEqual(deletedOffset);
+    expect(zones[1].offset).not.toEqual(deletedOffset);
+  });
+});
+
 it('deletes only the given zone', async () => {
   await savePrivacyZone(store, HOME_ZONE);
   await savePrivacyZone(store, WORK_ZONE);
@@ -109,6 +144,19 @@ describe('mergePrivacy', () => {
     await mergePrivacy(store, backup);
 
     expect(await readHiddenCircles(store, RIDE)).toEqual(circles);
+  });
+
+  it("gives a zone that was drawn again on the new phone the backup's offset", async () => {
+    const { backup } = await createBackup();
+    await savePrivacyZone(store, { ...HOME_ZONE, id: 'redrawn', lat: 46.0005 });
+
+    await mergePrivacy(store, backup);
+
+    expect((await readPrivacy(store)).zones[0]).toMatchObject({
+      id: 'redrawn',
+      lat: 46.0005,
+      offset: backup.zones[0].offset,
+    });
   });
 
   it('adds only the zones that are missing', async () => {
