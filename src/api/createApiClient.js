@@ -21,11 +21,11 @@ export function createApiClient({
   /** Resolves to false when a newer session has replaced `token`, and then leaves that one. */
   async function discardToken(token) {
     const storedToken = await tokenStore.read();
-    if (storedToken && storedToken !== token) {
-      return false;
+    // With no token stored, clearing could remove one that a sign-in is writing at this moment.
+    if (storedToken === token) {
+      await tokenStore.clear();
     }
-    await tokenStore.clear();
-    return true;
+    return storedToken === token || storedToken === null;
   }
 
   async function sendAuthenticated(method, path, options) {

@@ -6,12 +6,13 @@ function createClient({ token = 'token-1', isOnline = true, respond } = {}) {
   const session = { token };
   const sockets = [];
   const fetch = jest.fn(respond);
+  const tokenStore = {
+    read: async () => session.token,
+    clear: async () => Object.assign(session, { token: null }),
+  };
   const client = createApiClient({
     config: { apiUrl: 'https://api.test/' },
-    tokenStore: {
-      read: async () => session.token,
-      clear: async () => Object.assign(session, { token: null }),
-    },
+    tokenStore,
     connectivity: { isOnline: async () => isOnline },
     fetch,
     createWebSocket: url => {
@@ -19,7 +20,7 @@ function createClient({ token = 'token-1', isOnline = true, respond } = {}) {
       return sockets.at(-1);
     },
   });
-  return { client, fetch, session, sockets };
+  return { client, fetch, session, sockets, tokenStore };
 }
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
@@ -79,6 +80,21 @@ describe('requests', () => {
     });
 
     await expect(client.getAccount()).rejects.toMatchObject({ kind: 'refused' });
+    expect(session.token).toBe('token-2');
+  });
+
+  it('keep a token that a sign-in writes while a late 401 is handled', async () => {
+    const { client, session, tokenStore } = createClient({
+      respond: async () => {
+        tokenStore.read = async () => {
+          session.token = 'token-2';
+          return null;
+        };
+        return Response.json(UNAUTHORIZED_BODY, { status: 401 });
+      },
+    });
+
+    await expect(client.getAccount()).rejects.toMatchObject({ status: 401 });
     expect(session.token).toBe('token-2');
   });
 });
