@@ -117,9 +117,9 @@ export function createFakeRideStore() {
       };
     },
 
-    async saveAnalysis(id, analysis) {
+    async saveAnalysis(id, analysis, changes) {
       const entry = getEntry(id);
-      entry.ride = applyAnalysis(entry.ride, analysis);
+      entry.ride = applyAnalysis({ ...entry.ride, ...changes }, analysis);
       entry.analysis = analysis;
       return entry.ride;
     },

@@ -1,7 +1,6 @@
 import { errorCodes, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
+import { PICKED_FILE_NAME } from '../storage/fileTransfer';
 import { toFilePath, toFileUrl } from './fileUrls';
-
-const LOCAL_FILE_NAME = 'picked-file';
 
 function returnNullIfCancelled(error) {
   if (error?.code === errorCodes.OPERATION_CANCELED) {
@@ -25,7 +24,7 @@ export function createFilePicker() {
     /** Resolves to the path of a copy, alone in a new cache directory that the caller removes. */
     async copyToCache({ uri }) {
       const [result] = await keepLocalCopy({
-        files: [{ uri, fileName: LOCAL_FILE_NAME }],
+        files: [{ uri, fileName: PICKED_FILE_NAME }],
         destination: 'cachesDirectory',
       });
       if (result.status !== 'success') {

@@ -22,11 +22,15 @@ const DAMAGED_ANALYSIS_VERSION = 0;
  */
 export function createRideStore({ fileSystem, keyValueStore }) {
   const ridesDirectory = `${fileSystem.documentDirectory}/rides`;
+  const deletedRidesDirectory = ridesDirectory + DELETED_SUFFIX;
   const getDirectory = id => `${ridesDirectory}/${id}`;
   const enqueueTask = createTaskQueue();
   let indexPromise = null;
 
   async function loadIndex() {
+    await removeIfExists(fileSystem, deletedRidesDirectory).catch(error =>
+      console.warn(`Could not remove ${deletedRidesDirectory}`, error),
+    );
     await fileSystem.makeDirectory(ridesDirectory);
     const index = await openRideIndex(keyValueStore);
     await reconcileRideIndex({ fileSystem, index, ridesDirectory, readsAllRides: false });
@@ -84,6 +88,21 @@ export function createRideStore({ fileSystem, keyValueStore }) {
     await index.saveChanges();
     await writeRideMetadata(fileSystem, getDirectory(ride.id), ride);
     return indexRide(index, ride);
+  }
+
+  async function replaceAnalysis(index, previousRide, analysis) {
+    const directory = getDirectory(previousRide.id);
+    const ride = applyAnalysis(previousRide, analysis);
+    try {
+      await writeAnalysisFiles(fileSystem, directory, ride.analysisRevision, analysis);
+    } catch (error) {
+      // The partial files would keep a full disk full.
+      await removeObsoleteAnalysisFiles(fileSystem, directory, previousRide.analysisRevision);
+      throw error;
+    }
+    await replaceRide(index, ride);
+    await removeObsoleteAnalysisFiles(fileSystem, directory, ride.analysisRevision);
+    return ride;
   }
 
   // Writes nothing before space has been freed, so that it works on a full disk.
@@ -155,9 +174,10 @@ export function createRideStore({ fileSystem, keyValueStore }) {
 
     deleteAllRides: () =>
       runChange(async index => {
-        await fileSystem.remove(ridesDirectory);
-        await fileSystem.makeDirectory(ridesDirectory);
+        await fileSystem.move(ridesDirectory, deletedRidesDirectory);
         index.listEntries().forEach(({ ride }) => index.removeRide(ride.id));
+        await fileSystem.remove(deletedRidesDirectory);
+        await fileSystem.makeDirectory(ridesDirectory);
         await index.saveChanges();
       }),
 
@@ -172,14 +192,11 @@ export function createRideStore({ fileSystem, keyValueStore }) {
     getLastSampleT: async id => readLastSampleT(fileSystem, await getRideDirectory(id)),
     readRecording: async id => openRecording(fileSystem, await getRideDirectory(id)),
 
-    saveAnalysis: (id, analysis) =>
-      runChange(async index => {
-        const ride = applyAnalysis(requireRide(index, id), analysis);
-        await writeAnalysisFiles(fileSystem, getDirectory(id), ride.analysisRevision, analysis);
-        await replaceRide(index, ride);
-        await removeObsoleteAnalysisFiles(fileSystem, getDirectory(id), ride.analysisRevision);
-        return ride;
-      }),
+    /** `changes` are the options that the analysis used; they are stored with it or not at all. */
+    saveAnalysis: (id, analysis, changes) =>
+      runChange(index =>
+        replaceAnalysis(index, { ...requireRide(index, id), ...changes }, analysis),
+      ),
     readOverview: id => readAnalysisPart(id, readAnalysisDocument, 'overview'),
     readEvents: id => readAnalysisPart(id, readAnalysisDocument, 'events'),
     readThumbnail: id => readAnalysisPart(id, readAnalysisDocument, 'thumbnail'),

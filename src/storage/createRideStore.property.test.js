@@ -14,6 +14,7 @@ const SEED = 20260517;
 const HEADER_BYTES = 16;
 const RECORD_BYTES = { acceleration: 13, rotation: 13, fixes: 56 };
 const SAMPLE_COUNT = 20;
+const CROP = { startT: 0, endT: 10000 };
 
 const buildShortAnalysis = distanceM => buildRouteAnalysis({ distanceM, cornerStartTs: [0] });
 const analysis = buildShortAnalysis(100);
@@ -102,7 +103,7 @@ describe('with the process killed during any write', () => {
     confirmed.names = ['First name', 'Second name'];
     await rideStore.updateRide('new', { name: 'Second name' });
     confirmed.names = ['Second name'];
-    await rideStore.saveAnalysis('new', buildShortAnalysis(200));
+    await rideStore.saveAnalysis('new', buildShortAnalysis(200), { crop: CROP });
     await rideStore.deleteRide('deleted');
   }
 
@@ -161,6 +162,13 @@ describe('with the process killed during any write', () => {
       const storedRides = await createStorageServices({ fileSystem }).rideStore.listRides();
 
       expect(sortById(indexedRides)).toEqual(sortById(storedRides));
+    }));
+
+  it('stores a crop together with its analysis', () =>
+    assertProperty(async ({ rideStore }) => {
+      const ride = await rideStore.getRide('new');
+
+      expect(Boolean(ride?.crop)).toBe(ride?.distanceM === 200);
     }));
 
   it('leaves every listed analysis complete and of one revision', () =>

@@ -214,6 +214,29 @@ describe('changes', () => {
     expect((await rideStore.getRide('a')).name).toBe('Ride a');
   });
 
+  it('keep the previous crop and files when an analysis does not fit on the disk', async () => {
+    const paths = listPaths();
+    const crop = { startT: 0, endT: 60000 };
+    fileSystem.setFreeBytes(1000);
+
+    await expect(rideStore.saveAnalysis('a', buildRouteAnalysis(), { crop })).rejects.toThrow();
+
+    expect(await relaunchStore().getRide('a')).toMatchObject({ crop: null, state: 'ready' });
+    expect(listPaths()).toEqual(paths);
+  });
+
+  it('leave no partial ride when deleting all of them is interrupted', async () => {
+    const { remove } = fileSystem;
+    jest.spyOn(fileSystem, 'remove').mockImplementationOnce(async path => {
+      await remove(`${path}/a/fixes.1.bin`);
+      throw new Error('killed');
+    });
+    await expect(rideStore.deleteAllRides()).rejects.toThrow('killed');
+
+    expect(await relaunchStore().listRides()).toEqual([]);
+    expect(fileSystem.listTree('/documents').filter(entry => entry.bytes)).toEqual([]);
+  });
+
   it('can delete a ride when the disk is full', async () => {
     fileSystem.setFreeBytes(0);
 

@@ -1,8 +1,11 @@
 // What backup, restore and export share: working directories, the free-space check and errors.
-import { removeIfExists, resetDirectory } from './fileOperations';
+import { removeIfExists } from './fileOperations';
 
 /** Stays free after a transfer, so that a ride can still be recorded. */
 const RESERVED_BYTES = 50e6;
+
+/** The name of the file picker's copy, which it puts in a cache directory with a random name. */
+export const PICKED_FILE_NAME = 'picked-file';
 
 const getTransferDirectory = fileSystem => `${fileSystem.cacheDirectory}/transfer`;
 
@@ -34,13 +37,20 @@ export async function assertFreeSpace(fileSystem, requiredBytes) {
 /** Returns an empty working directory, discarding what an earlier transfer left behind. */
 export async function prepareTransferDirectory(fileSystem) {
   const directory = getTransferDirectory(fileSystem);
-  await resetDirectory(fileSystem, directory);
+  await removeTransferFiles(fileSystem);
+  await fileSystem.makeDirectory(directory);
   return directory;
 }
 
-/** Removes every working file. They can hold complete tracks. */
-export function removeTransferFiles(fileSystem) {
-  return removeIfExists(fileSystem, getTransferDirectory(fileSystem));
+/** Removes every working file and every copy of a picked file. They can hold complete tracks. */
+export async function removeTransferFiles(fileSystem) {
+  await removeIfExists(fileSystem, getTransferDirectory(fileSystem));
+  for (const { name, isDirectory } of await fileSystem.listDirectory(fileSystem.cacheDirectory)) {
+    const directory = `${fileSystem.cacheDirectory}/${name}`;
+    if (isDirectory && (await fileSystem.exists(`${directory}/${PICKED_FILE_NAME}`))) {
+      await fileSystem.remove(directory);
+    }
+  }
 }
 
 /** Formats an epoch time as YYYY-MM-DD in the phone's time zone, for file names. */

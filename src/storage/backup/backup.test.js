@@ -230,7 +230,7 @@ describe('restoreBackup into an install with data', () => {
   });
 
   it("keeps the phone's zones beside the backup's", async () => {
-    await savePrivacyZone(target.keyValueStore, { ...HOME_ZONE, id: 'work', name: 'Work' });
+    await savePrivacyZone(target.keyValueStore, { ...HOME_ZONE, id: 'work', lat: 47 });
     const [workZone] = (await readPrivacy(target.keyValueStore)).zones;
 
     await restoreBytes(backupBytes);

@@ -7,13 +7,13 @@ import { stageBackup } from './stageBackup';
 // Share of the progress bar for extraction; importing the rides takes the rest.
 const STAGING_SHARE = 0.8;
 
-async function fetchArchive({ filePicker, fileSystem }, pickedFile, stagingDirectory) {
-  await assertFreeSpace(fileSystem, pickedFile.sizeBytes ?? 0);
-  const copyPath = await filePicker.copyToCache(pickedFile);
-  const archivePath = `${stagingDirectory}/backup.zip`;
-  await fileSystem.move(copyPath, archivePath);
-  await fileSystem.remove(copyPath.slice(0, copyPath.lastIndexOf('/')));
-  return archivePath;
+// iOS has copied the file while it was picked. That copy needs no more space, and it is always
+// moved to the cache, because only there is it removed afterwards.
+async function fetchArchive({ filePicker, fileSystem }, pickedFile) {
+  if (!pickedFile.uri?.startsWith('file:')) {
+    await assertFreeSpace(fileSystem, pickedFile.sizeBytes ?? 0);
+  }
+  return filePicker.copyToCache(pickedFile);
 }
 
 /** A choice made on this phone stays, except that the longer trim distance always wins. */
@@ -63,7 +63,7 @@ export async function restoreBackup(services, pickedFile, { onProgress, signal }
   const existingIds = new Set((await rideStore.listRides()).map(ride => ride.id));
   const stagingDirectory = await prepareTransferDirectory(fileSystem);
   try {
-    const archivePath = await fetchArchive(services, pickedFile, stagingDirectory);
+    const archivePath = await fetchArchive(services, pickedFile);
     const stagedBackup = await stageBackup(services, {
       archivePath,
       stagingDirectory,

@@ -1,7 +1,7 @@
 import { readRideMetadata, recoverRideFromSamples, writeRideMetadata } from './rideMetadata';
 import { RIDE_ID_PATTERN } from './rideRecord';
 
-/** A ride's directory is renamed with this suffix first, so that deletion is atomic. */
+/** A directory is renamed with this suffix first, so that deletion is atomic. */
 export const DELETED_SUFFIX = '.deleted';
 
 // The index and the metadata file each repair the other; the samples are the last resort.
