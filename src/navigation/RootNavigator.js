@@ -9,39 +9,23 @@ import { useState } from 'react';
 import { useSettings } from '../data/settings';
 import { darkColors } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
-import { backupRoutes } from './routes/backupRoutes';
-import { onboardingRoute, recordingRoutes } from './routes/recordingRoutes';
-import { replayRoutes } from './routes/replayRoutes';
-import { reviewRoutes } from './routes/reviewRoutes';
-import { rideRoutes } from './routes/rideRoutes';
-import { segmentRoutes } from './routes/segmentRoutes';
-import { sharingRoutes } from './routes/sharingRoutes';
-import { socialRoutes } from './routes/socialRoutes';
+import { ONBOARDING_ROUTE, ROUTES } from './routes';
 import { ScreenLayout } from './ScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import { useRecorderNavigation } from './useRecorderNavigation';
 
 const Stack = createNativeStackNavigator();
 
-const ROUTES = [
-  ...rideRoutes,
-  ...recordingRoutes,
-  ...reviewRoutes,
-  ...replayRoutes,
-  ...segmentRoutes,
-  ...sharingRoutes,
-  ...socialRoutes,
-  ...backupRoutes,
-];
-
+// A back swipe starts only at the edge, so that it leaves charts and maps their own drags.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const darkOptions = { contentStyle: { backgroundColor: darkColors.background } };
 
-function renderRoute({ name, component, isDark = false, options }) {
+function renderRoute(name, { getComponent, isDark = false, options }) {
   return (
     <Stack.Screen
       key={name}
       name={name}
-      component={component}
+      getComponent={getComponent}
       options={{ ...(isDark && darkOptions), ...options }}
       layout={({ children }) => <ScreenLayout isDark={isDark}>{children}</ScreenLayout>}
     />
@@ -63,14 +47,14 @@ export function RootNavigator({ initialState }) {
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {onboardingCompleted ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            {ROUTES.map(renderRoute)}
+            {Object.entries(ROUTES).map(([name, route]) => renderRoute(name, route))}
           </>
         ) : (
-          renderRoute(onboardingRoute)
+          renderRoute('Onboarding', ONBOARDING_ROUTE)
         )}
       </Stack.Navigator>
     </NavigationContainer>
