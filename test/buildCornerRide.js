@@ -146,6 +146,7 @@ export function buildCornerAnalysis({ corners, ...parts }) {
     corners: corners.map((corner, id) => ({ ...corner, id })),
     brakingZones: [],
     wheelies: [],
+    notes: [],
     track: [],
     thumbnail: [],
     ...parts,
