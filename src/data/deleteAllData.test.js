@@ -5,7 +5,8 @@ import { exportRide } from '../storage/export/exportRide';
 import { readPrivacy, savePrivacyZone } from '../storage/privacyStorage';
 import { createAppStore } from './createAppStore';
 import { deleteAllData } from './deleteAllData';
-import { launchApp } from './launch';
+import { loadRides } from './rides';
+import { restoreSession } from './session';
 
 const HOME_ZONE = { name: 'Home', lat: 46, lon: 10, radiusM: 300 };
 
@@ -20,7 +21,7 @@ beforeEach(async () => {
   const [segment] = (await services.segmentStore.listSegments()).segments;
   await services.segmentStore.renameSegment(segment.id, 'Tornante 48', NOW);
   store = createAppStore(services);
-  await store.dispatch(launchApp());
+  await Promise.all([store.dispatch(loadRides()), store.dispatch(restoreSession())]);
   await exportRide(services, { ride, format: 'gpx' });
 });
 

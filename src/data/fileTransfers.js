@@ -51,6 +51,12 @@ export const sendExport =
     }
   };
 
+/** Removes an export that was shared, and what a transfer that was killed left. Never rejects. */
+export const clearTransferCache = () => (_dispatch, _getState, services) =>
+  enqueueTransfer(() => removeTransferFiles(services.fileSystem)).catch(error =>
+    console.warn('Could not remove the transfer files', error),
+  );
+
 function describeError(error) {
   console.warn('File transfer failed', error);
   return { reason: error.reason ?? 'unknown', details: error.details ?? {} };
