@@ -4,7 +4,13 @@ import { getSampleIndex, roundTo } from '../../sharing/seriesSamples';
 // Without it, Excel reads the file in a legacy encoding and garbles the ride's name.
 const BYTE_ORDER_MARK = '\uFEFF';
 // A spreadsheet evaluates text that starts like this.
-const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
+const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
+// Where the locale's separator is not a comma, these would start a new cell, and so a formula.
+const SEPARATOR_PATTERN = /[;\t]/;
+const CSV_OPTIONS = {
+  escapeFormulae: FORMULA_PATTERN,
+  quotes: value => SEPARATOR_PATTERN.test(value),
+};
 
 const SPEED_UNITS = {
   metric: { suffix: 'kmh', sizeMps: 1 / 3.6 },
@@ -42,5 +48,5 @@ function buildRow({ ride, series, units }, corner, index) {
  */
 export function buildCornersCsv(source) {
   const rows = source.corners.map((corner, index) => buildRow(source, corner, index));
-  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, CSV_OPTIONS)}\r\n`;
 }

@@ -176,12 +176,18 @@ describe('corner CSV', () => {
     expect(rows.map(row => row.entry_speed_mph)).toEqual(['44.7', '44.7', '44.7']);
   });
 
-  it.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1', '=1,"2"\n3'])(
+  it.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1', '＝1', '=1,"2"\n3'])(
     'keeps the name %j from being evaluated',
     async name => {
       expect((await exportRows({ name }))[0].ride).toBe(`'${name}`);
     },
   );
+
+  it('quotes a name that a spreadsheet with semicolon separators would split', async () => {
+    const lines = (await exportText('corners', { name: 'Loop;=1+1' })).split('\r\n');
+
+    expect(lines[1]).toMatch(/^"Loop;=1\+1",1,/);
+  });
 
   it('keeps a negative coordinate a number', async () => {
     analysis.series.lon.fill(-3.5);

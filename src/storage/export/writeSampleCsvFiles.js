@@ -20,25 +20,26 @@ async function createCsvFile(fileSystem, path, header) {
   return appendRows;
 }
 
-function buildMotionRows({ timestampMs, x, y, z }, gyroscope) {
-  return Array.from(timestampMs, (t, index) => {
-    const [gx, gy, gz] = gyroscope.getValuesAt(t);
-    return [
-      t.toFixed(1),
+function buildMotionRows({ timestampMs, x, y, z }, rotationRate) {
+  const rows = [];
+  for (let index = 0; index < timestampMs.length; index++) {
+    rows.push([
+      formatNumber(timestampMs[index], 1),
       formatNumber(x[index], 4),
       formatNumber(y[index], 4),
       formatNumber(z[index], 4),
-      formatNumber(gx, 5),
-      formatNumber(gy, 5),
-      formatNumber(gz, 5),
-    ];
-  });
+      formatNumber(rotationRate.x[index], 5),
+      formatNumber(rotationRate.y[index], 5),
+      formatNumber(rotationRate.z[index], 5),
+    ]);
+  }
+  return rows;
 }
 
 // The two sensors are not synchronised and a row has one time, which is the accelerometer's.
 async function writeMotionCsv(fileSystem, path, recording, { onProgress, signal }) {
   const { accelerometer } = recording;
-  const gyroscope = createStreamInterpolator(recording.gyroscope);
+  const interpolateGyroscope = createStreamInterpolator(recording.gyroscope);
   const appendRows = await createCsvFile(fileSystem, path, MOTION_HEADER);
   for (let chunkIndex = 0; chunkIndex < accelerometer.chunkCount; chunkIndex++) {
     assertNotCancelled(signal);
@@ -48,8 +49,7 @@ async function writeMotionCsv(fileSystem, path, recording, { onProgress, signal 
       const totalRowCount = rowCount * accelerometer.chunkCount;
       await assertFreeSpace(fileSystem, totalRowCount * REQUIRED_BYTES_PER_ROW);
     }
-    await gyroscope.loadUntil(chunk.timestampMs[rowCount - 1]);
-    await appendRows(buildMotionRows(chunk, gyroscope));
+    await appendRows(buildMotionRows(chunk, await interpolateGyroscope(chunk.timestampMs)));
     onProgress?.((chunkIndex + 1) / accelerometer.chunkCount);
   }
 }
