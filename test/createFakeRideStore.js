@@ -1,7 +1,7 @@
 import { splitAnalysis } from '../src/storage/rides/analysisFiles';
 import { applyAnalysis, buildRideRecord, sortNewestFirst } from '../src/storage/rides/rideRecord';
 import { ACCELERATION_FORMAT, FIX_FORMAT } from '../src/storage/rides/sampleFormats';
-import { getSeriesWindow, SERIES_COLUMNS } from '../src/storage/rides/seriesFile';
+import { sliceSeries } from '../src/storage/rides/seriesFile';
 
 const CHUNK_SAMPLE_COUNT = 4096;
 const MOTION_FIELDS = ['timestampMs', 'x', 'y', 'z'];
@@ -126,14 +126,6 @@ export function createFakeRideStore() {
     readOverview: async id => splitAnalysis(getAnalysis(id)).overview,
     readEvents: async id => splitAnalysis(getAnalysis(id)).events,
     readThumbnail: async id => splitAnalysis(getAnalysis(id)).thumbnail,
-
-    async readSeries(id, range) {
-      const stored = getAnalysis(id).series;
-      const { firstIndex, ...series } = getSeriesWindow(stored, range);
-      for (const [name, Column] of SERIES_COLUMNS) {
-        series[name] = new Column(stored[name].slice(firstIndex, firstIndex + series.length));
-      }
-      return series;
-    },
+    readSeries: async (id, range) => sliceSeries(getAnalysis(id).series, range),
   };
 }

@@ -5,7 +5,7 @@ import { decodeHeader, encodeHeader, getHeaderSize } from './binaryHeader';
 const HEADER_BYTES = getHeaderSize(3);
 
 /** The columns in file order, each with its array type. */
-export const SERIES_COLUMNS = Object.entries({
+const SERIES_COLUMNS = Object.entries({
   lat: Float64Array,
   lon: Float64Array,
   leanDeg: Float32Array,
@@ -19,7 +19,7 @@ export const SERIES_COLUMNS = Object.entries({
 const ROW_BYTES = SERIES_COLUMNS.reduce((sum, [, Column]) => sum + Column.BYTES_PER_ELEMENT, 0);
 
 /** The rows that cover `range` (all of them without one), clamped to the series. */
-export function getSeriesWindow({ startT, intervalMs, length }, range) {
+function getSeriesWindow({ startT, intervalMs, length }, range) {
   const clampIndex = index => Math.max(0, Math.min(length, index));
   const firstIndex = range ? clampIndex(Math.floor((range.startT - startT) / intervalMs)) : 0;
   const endIndex = range ? clampIndex(Math.ceil((range.endT - startT) / intervalMs) + 1) : length;
@@ -29,6 +29,15 @@ export function getSeriesWindow({ startT, intervalMs, length }, range) {
     intervalMs,
     length: Math.max(0, endIndex - firstIndex),
   };
+}
+
+/** Copies `range` of a series in memory to typed columns, as `readSeriesFile` does from a file. */
+export function sliceSeries(source, range) {
+  const { firstIndex, ...series } = getSeriesWindow(source, range);
+  for (const [name, Column] of SERIES_COLUMNS) {
+    series[name] = new Column(source[name].slice(firstIndex, firstIndex + series.length));
+  }
+  return series;
 }
 
 export async function writeSeriesFile(fileSystem, path, series) {
