@@ -27,6 +27,8 @@ func main() {
 func runServer() error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
+	// A second signal ends the process without waiting for the shutdown.
+	context.AfterFunc(ctx, stop)
 
 	settings, err := config.Load(env.ToMap(os.Environ()))
 	if err != nil {

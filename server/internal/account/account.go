@@ -56,7 +56,7 @@ type Handler struct {
 // RegisterRoutes adds the /auth, /account and /users routes.
 func (h *Handler) RegisterRoutes(router fiber.Router) {
 	router.Post("/auth/signup", h.signUp)
-	router.Post("/auth/signin", h.signIn)
+	router.Post(signInPath, h.signIn)
 	router.Post("/auth/signout", h.Sessions.Require, h.signOut)
 	router.Post("/auth/password-reset", h.requireMail, h.requestPasswordReset)
 	router.Post("/auth/password-reset/confirmation", h.requireMail, h.confirmPasswordReset)

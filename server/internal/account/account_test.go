@@ -10,7 +10,7 @@ import (
 
 func TestDeletingAnAccountRemovesAllThatItOwns(t *testing.T) {
 	server, mailbox := startWithMail(t)
-	owner, friend, _ := server.SignUpFriends()
+	owner, friend, _ := server.CreateFriends()
 	owner.ShareRide(friend)
 	setEmail(owner, "owner@example.com").RequireStatus(200)
 	mailbox.ReceiveMessage()
@@ -27,7 +27,7 @@ func TestDeletingAnAccountRemovesAllThatItOwns(t *testing.T) {
 
 func TestDeletingAnAccountRevokesEverySession(t *testing.T) {
 	server := apitest.Start(t)
-	first := server.SignUp("rider")
+	first := server.CreateRider("rider")
 	second := server.SignIn("rider")
 
 	first.Delete("/account").RequireStatus(204)
@@ -36,7 +36,7 @@ func TestDeletingAnAccountRevokesEverySession(t *testing.T) {
 }
 
 func TestDeletingARecipientKeepsTheOwnersShare(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).SignUpFriends()
+	owner, friend, _ := apitest.Start(t).CreateFriends()
 	rideID := owner.ShareRide(friend)
 
 	friend.Delete("/account").RequireStatus(204)

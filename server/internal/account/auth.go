@@ -3,6 +3,7 @@ package account
 import (
 	"errors"
 	"fmt"
+	"strings"
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/google/uuid"
@@ -12,6 +13,8 @@ import (
 	"tornante.app/server/internal/events"
 	"tornante.app/server/internal/session"
 )
+
+const signInPath = "/auth/signin"
 
 var (
 	errHandleTaken        = api.NewFieldError(fiber.StatusConflict, "handle_taken", "handle", "That handle is taken. Try another.")
@@ -54,7 +57,7 @@ func (h *Handler) signUp(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	if err := h.Attempts.CountForAddress(c); err != nil {
+	if err := h.countSignUpAttempt(c, created); err != nil {
 		return err
 	}
 	if created.PasswordHash, err = h.Passwords.hashPassword(request.Password); err != nil {
@@ -108,7 +111,7 @@ func (h *Handler) signIn(c *fiber.Ctx) error {
 	if !h.Passwords.verifyPassword(found.PasswordHash, request.Password) {
 		return errInvalidCredentials
 	}
-	if err := h.Attempts.ResetForAccount(c, handleKey); err != nil {
+	if err := h.Attempts.ResetForAccount(c, signInPath, handleKey); err != nil {
 		return err
 	}
 
@@ -143,6 +146,15 @@ func (h *Handler) signOut(c *fiber.Ctx) error {
 		return fmt.Errorf("sign out: %w", err)
 	}
 	return c.SendStatus(fiber.StatusNoContent)
+}
+
+// countSignUpAttempt treats the email address as the account, which bounds the mail that one
+// client can cause a stranger to receive.
+func (h *Handler) countSignUpAttempt(c *fiber.Ctx, created Account) error {
+	if created.Email == nil {
+		return h.Attempts.CountForAddress(c)
+	}
+	return h.Attempts.CountForAccount(c, strings.ToLower(*created.Email))
 }
 
 // countHandleAttempt counts an attempt on a typed handle, known or not, and returns its key.

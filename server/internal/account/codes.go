@@ -34,9 +34,9 @@ const (
 	purposeResetPassword = "reset_password"
 )
 
-const codeMailBody = `Hello %s,
-
-Enter this code in Tornante to %s:
+// The mail omits the handle. Anyone can enter a stranger's address, and mail clients turn a handle
+// such as example.com into a link.
+const codeMailBody = `Enter this code in Tornante to %s:
 
 %s
 
@@ -71,6 +71,10 @@ type CodeMailer struct {
 // enqueueCode leaves the lookup and the code to the worker. So a request does the same work for
 // unknown and known handles, and Redis never holds a code.
 func (m *CodeMailer) enqueueCode(ctx context.Context, purpose, handle string) error {
+	// Other input names no account, and could be a password typed into the wrong field.
+	if !handlePattern.MatchString(handle) {
+		return nil
+	}
 	return m.Queue.EnqueueTask(ctx, asynq.NewTask(purpose, []byte(strings.ToLower(handle))))
 }
 
@@ -83,10 +87,10 @@ func (m *CodeMailer) ProcessTask(ctx context.Context, task *asynq.Task) error {
 		return err
 	}
 	displayedCode := code[:codeLength/2] + "-" + code[codeLength/2:]
-	body := fmt.Sprintf(codeMailBody, recipient.Handle, codeActions[purpose], displayedCode, codeLifetime.Minutes())
+	body := fmt.Sprintf(codeMailBody, codeActions[purpose], displayedCode, codeLifetime.Minutes())
 	if err := m.Sender.SendMessage(ctx, *recipient.Email, "Your Tornante code to "+codeActions[purpose], body); err != nil {
-		// An undelivered code must not count towards maxActiveCodeCount.
-		return errors.Join(err, m.DB.WithContext(ctx).Delete(&verificationCode{}, "hash = ?", m.hashCode(code)).Error)
+		// An undelivered code must not count towards maxActiveCodeCount, even if ctx has timed out.
+		return errors.Join(err, m.DB.WithContext(context.WithoutCancel(ctx)).Delete(&verificationCode{}, "hash = ?", m.hashCode(code)).Error)
 	}
 	return nil
 }

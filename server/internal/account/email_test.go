@@ -25,7 +25,7 @@ func confirmEmail(client apitest.Client, code string) apitest.Response {
 }
 
 func signUpWithConfirmedEmail(server *apitest.Server, mailbox *apitest.Mailbox, handle string) apitest.Client {
-	rider := server.SignUp(handle)
+	rider := server.CreateRider(handle)
 	setEmail(rider, handle+"@example.com").RequireStatus(200)
 	confirmEmail(rider, mailbox.ReceiveMessage().Code).RequireStatus(200)
 	return rider
@@ -44,7 +44,7 @@ func TestSignUpMailsACodeThatConfirmsTheAddress(t *testing.T) {
 
 func TestCodeIgnoresCaseAndSeparators(t *testing.T) {
 	server, mailbox := startWithMail(t)
-	rider := server.SignUp("rider")
+	rider := server.CreateRider("rider")
 	setEmail(rider, "rider@example.com").RequireStatus(200)
 
 	typedCode := strings.ToLower(strings.ReplaceAll(mailbox.ReceiveMessage().Code, "-", " ")) + "\n"
@@ -54,7 +54,7 @@ func TestCodeIgnoresCaseAndSeparators(t *testing.T) {
 
 func TestCodeForAnEarlierAddressDoesNotConfirmTheNewOne(t *testing.T) {
 	server, mailbox := startWithMail(t)
-	rider := server.SignUp("rider")
+	rider := server.CreateRider("rider")
 	setEmail(rider, "first@example.com").RequireStatus(200)
 	earlierCode := mailbox.ReceiveMessage().Code
 
@@ -76,7 +76,7 @@ func TestNewAddressIsUnconfirmed(t *testing.T) {
 func TestSettingTheAddressNeedsThePassword(t *testing.T) {
 	server, _ := startWithMail(t)
 
-	response := server.SignUp("rider").Send(http.MethodPut, "/account/email", object{"email": "a@example.com", "password": "wrong password"})
+	response := server.CreateRider("rider").Send(http.MethodPut, "/account/email", object{"email": "a@example.com", "password": "wrong password"})
 
 	response.RequireError(403, "wrong_password")
 }
@@ -85,10 +85,39 @@ func TestMailIsRetriedAfterATemporaryFailure(t *testing.T) {
 	server, mailbox := startWithMail(t)
 	mailbox.RejectionCount.Store(1)
 
-	setEmail(server.SignUp("rider"), "rider@example.com").RequireStatus(200)
+	setEmail(server.CreateRider("rider"), "rider@example.com").RequireStatus(200)
 
 	assert.Equal(t, "rider@example.com", mailbox.ReceiveMessage().To)
 	assert.Equal(t, 1, server.CountRows("verification_codes"))
+}
+
+func TestMailHoldsNoTextThatARiderChose(t *testing.T) {
+	server, mailbox := startWithMail(t)
+
+	setEmail(server.CreateRider("www.example.org"), "rider@example.com").RequireStatus(200)
+
+	assert.NotContains(t, mailbox.ReceiveMessage().Body, "example.org")
+}
+
+func TestPermanentlyRefusedMailLeavesNoTaskOrCode(t *testing.T) {
+	server, mailbox := startWithMail(t)
+	mailbox.IsRecipientUnknown.Store(true)
+
+	setEmail(server.CreateRider("rider"), "rider@example.com").RequireStatus(200)
+
+	assert.Zero(t, mailbox.CountMessages())
+	assert.Zero(t, server.CountRows("verification_codes"))
+}
+
+func TestLogsHoldNoAddressOfARefusedMail(t *testing.T) {
+	server, mailbox := startWithMail(t)
+	mailbox.IsRecipientUnknown.Store(true)
+
+	setEmail(server.CreateRider("rider"), "private@example.com").RequireStatus(200)
+
+	apitest.WaitUntil(t, "the failure is logged", func() bool { return strings.Contains(server.ReadLogs(), "mail task failed") })
+	assert.Contains(t, server.ReadLogs(), "reply code 550")
+	assert.NotContains(t, server.ReadLogs(), "private@example.com")
 }
 
 func TestSignUpWithAnAddressWorksWithoutMail(t *testing.T) {

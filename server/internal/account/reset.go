@@ -70,5 +70,9 @@ func (h *Handler) confirmPasswordReset(c *fiber.Ctx) error {
 	if err != nil {
 		return fmt.Errorf("reset password: %w", err)
 	}
+	// The app signs in next, and a rider who forgot the password may have no attempts left.
+	if err := h.Attempts.ResetForAccount(c, signInPath, handleKey); err != nil {
+		h.Logger.Warn("sign-in attempts were not reset", "error", err)
+	}
 	return c.SendStatus(fiber.StatusNoContent)
 }

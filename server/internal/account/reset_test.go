@@ -75,7 +75,7 @@ func TestResetCodeIsNotStoredInPlainText(t *testing.T) {
 
 func TestResetCodeGivesTheSameRefusalForOtherAndUnknownHandles(t *testing.T) {
 	server, _, code := startWithResetCode(t)
-	server.SignUp("other")
+	server.CreateRider("other")
 
 	known := confirmReset(server, "other", code).RequireError(400, "invalid_code")
 
@@ -84,7 +84,7 @@ func TestResetCodeGivesTheSameRefusalForOtherAndUnknownHandles(t *testing.T) {
 
 func TestUnknownHandleAndUnconfirmedAddressGet202AndNoMail(t *testing.T) {
 	server, mailbox := startWithMail(t)
-	setEmail(server.SignUp("rider"), "rider@example.com").RequireStatus(200)
+	setEmail(server.CreateRider("rider"), "rider@example.com").RequireStatus(200)
 	mailbox.ReceiveMessage()
 
 	requestReset(server, "rider").RequireStatus(202)
@@ -95,7 +95,7 @@ func TestUnknownHandleAndUnconfirmedAddressGet202AndNoMail(t *testing.T) {
 
 func TestConfirmationCodeDoesNotResetThePassword(t *testing.T) {
 	server, mailbox := startWithMail(t)
-	setEmail(server.SignUp("rider"), "rider@example.com").RequireStatus(200)
+	setEmail(server.CreateRider("rider"), "rider@example.com").RequireStatus(200)
 
 	confirmReset(server, "rider", mailbox.ReceiveMessage().Code).RequireError(400, "invalid_code")
 }
@@ -117,6 +117,17 @@ func TestResetAttemptsAreLimited(t *testing.T) {
 	confirmReset(server, "rider", "AAAAA-AAAAA").RequireStatus(400)
 
 	confirmReset(server, "rider", "BBBBB-BBBBB").RequireError(429, "too_many_attempts")
+}
+
+func TestRiderWhoExhaustedSignInAttemptsCanSignInAfterAReset(t *testing.T) {
+	server, rider, code := startWithResetCode(t)
+	for range server.Settings.AttemptsPerAccount {
+		rider.SendSignIn("rider", "wrong password").RequireStatus(401)
+	}
+
+	confirmReset(server, "rider", code).RequireStatus(204)
+
+	rider.SendSignIn("rider", newPassword).RequireStatus(200)
 }
 
 func TestResetRoutesAnswer503WithoutMail(t *testing.T) {

@@ -17,9 +17,9 @@ func searchHandles(client apitest.Client, input string) []string {
 
 func TestSearchMatchesPrefixesOfOtherRidersInAnyCase(t *testing.T) {
 	server := apitest.Start(t)
-	caller := server.SignUp("apex_caller")
+	caller := server.CreateRider("apex_caller")
 	for _, handle := range []string{"apexz", "Apex", "apey", "the_apex"} {
-		server.SignUp(handle)
+		server.CreateRider(handle)
 	}
 
 	assert.Equal(t, []string{"Apex", "apexz"}, searchHandles(caller, " @APEX "))
@@ -27,9 +27,9 @@ func TestSearchMatchesPrefixesOfOtherRidersInAnyCase(t *testing.T) {
 
 func TestSearchTreatsWildcardsAsText(t *testing.T) {
 	server := apitest.Start(t)
-	caller := server.SignUp("caller")
-	server.SignUp("a_c")
-	server.SignUp("abc")
+	caller := server.CreateRider("caller")
+	server.CreateRider("a_c")
+	server.CreateRider("abc")
 
 	assert.Equal(t, []string{"a_c"}, searchHandles(caller, "a_"))
 	for _, input := range []string{"%", "a%", "_", `\`, "'", "a\x00", "a\xff"} {
@@ -40,14 +40,14 @@ func TestSearchTreatsWildcardsAsText(t *testing.T) {
 func TestSearchReturnsAtMost20Riders(t *testing.T) {
 	server := apitest.Start(t)
 	for index := range 21 {
-		server.SignUp(fmt.Sprintf("rider%d", index))
+		server.CreateRider(fmt.Sprintf("rider%d", index))
 	}
 
-	assert.Len(t, searchHandles(server.SignUp("caller"), "rider"), 20)
+	assert.Len(t, searchHandles(server.CreateRider("caller"), "rider"), 20)
 }
 
 func TestSearchRefusesEmptyAndOversizedInput(t *testing.T) {
-	caller := apitest.Start(t).SignUp("caller")
+	caller := apitest.Start(t).CreateRider("caller")
 
 	caller.Get("/users").RequireError(400, "invalid_request")
 	caller.Get("/users?handle="+strings.Repeat("a", 101)).RequireError(400, "invalid_request")

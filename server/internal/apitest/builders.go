@@ -2,14 +2,38 @@ package apitest
 
 import (
 	"net/http"
+	"sync"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+	"golang.org/x/crypto/bcrypt"
+
+	"tornante.app/server/internal/account"
+	"tornante.app/server/internal/session"
 )
 
-// Password is the password of every account that SignUp creates.
+// Password is the password of every account that CreateRider or SignUp creates.
 const Password = "correct horse battery"
 
-// SignUp creates an account and returns its signed-in client.
+var hashPassword = sync.OnceValues(func() ([]byte, error) {
+	return bcrypt.GenerateFromPassword([]byte(Password), bcrypt.MinCost)
+})
+
+// CreateRider inserts an account and returns its signed-in client. It bypasses POST /auth/signup,
+// because the race detector makes even bcrypt's minimum cost slow.
+func (s *Server) CreateRider(handle string) Client {
+	passwordHash, err := hashPassword()
+	require.NoError(s.t, err)
+	created := account.Account{ID: uuid.New(), Handle: handle, PasswordHash: string(passwordHash)}
+	require.NoError(s.t, s.DB.Create(&created).Error)
+	client := s.NewClient()
+	client.ID, client.Handle = created.ID.String(), handle
+	client.Token, err = session.NewManager(s.DB, Secret).CreateToken(s.DB, created.ID)
+	require.NoError(s.t, err)
+	return client
+}
+
+// SignUp creates an account through the API and returns its signed-in client.
 func (s *Server) SignUp(handle string) Client {
 	return s.newSessionClient(s.NewClient().Post("/auth/signup", Object{"handle": handle, "password": Password}).RequireStatus(201))
 }
@@ -19,9 +43,9 @@ func (s *Server) SignIn(handle string) Client {
 	return s.newSessionClient(s.NewClient().SendSignIn(handle, Password).RequireStatus(200))
 }
 
-// SignUpFriends creates the accounts "owner" and "friend" and returns their friendship's id too.
-func (s *Server) SignUpFriends() (owner, friend Client, friendshipID string) {
-	owner, friend = s.SignUp("owner"), s.SignUp("friend")
+// CreateFriends creates the accounts "owner" and "friend" and returns their friendship's id too.
+func (s *Server) CreateFriends() (owner, friend Client, friendshipID string) {
+	owner, friend = s.CreateRider("owner"), s.CreateRider("friend")
 	return owner, friend, owner.Befriend(friend)
 }
 

@@ -3,7 +3,6 @@ package apitest
 import (
 	"cmp"
 	"context"
-	"crypto/rand"
 	"io"
 	"net/mail"
 	"os"
@@ -27,6 +26,7 @@ var codePattern = regexp.MustCompile(`\b[A-Z2-7]{5}-[A-Z2-7]{5}\b`)
 // Message is a received mail.
 type Message struct {
 	To   string
+	Body string
 	Code string
 }
 
@@ -34,6 +34,8 @@ type Message struct {
 type Mailbox struct {
 	// RejectionCount is the number of deliveries still to refuse with a temporary error.
 	RejectionCount atomic.Int32
+	// IsRecipientUnknown refuses every delivery with a permanent error.
+	IsRecipientUnknown atomic.Bool
 
 	messages  chan Message
 	redisURL  string
@@ -48,9 +50,9 @@ func StartMailbox(t testing.TB) *Mailbox {
 	listener := listenOnLoopback(t)
 	mailbox := &Mailbox{
 		messages:  make(chan Message, 100),
-		redisURL:  cmp.Or(os.Getenv("TEST_REDIS_URL"), defaultRedisURL),
+		redisURL:  cmp.Or(os.Getenv("REDIS_URL"), defaultRedisURL),
 		smtpURL:   "smtp://" + listener.Addr().String(),
-		queueName: "tornante_test_" + rand.Text(),
+		queueName: createUniqueName(),
 		t:         t,
 	}
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &smtpSession{mailbox: mailbox}, nil }))
@@ -58,10 +60,10 @@ func StartMailbox(t testing.TB) *Mailbox {
 	t.Cleanup(func() { smtpServer.Close() })
 
 	redisOptions, err := redis.ParseURL(mailbox.redisURL)
-	require.NoError(t, err, "TEST_REDIS_URL must be a URL")
+	require.NoError(t, err, "REDIS_URL must be a URL")
 	redisClient := redis.NewClient(redisOptions)
 	if err := redisClient.Ping(t.Context()).Err(); err != nil {
-		t.Fatalf("the mail tests need Redis at %s; start it or set TEST_REDIS_URL: %v", redisOptions.Addr, err)
+		t.Fatalf("the mail tests need Redis at %s; start it or set REDIS_URL: %v", redisOptions.Addr, err)
 	}
 	mailbox.inspector = asynq.NewInspectorFromRedisClient(redisClient)
 	t.Cleanup(func() {
@@ -114,7 +116,10 @@ func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
 
 func (s *smtpSession) Rcpt(to string, _ *smtp.RcptOptions) error {
 	if s.mailbox.RejectionCount.Add(-1) >= 0 {
-		return &smtp.SMTPError{Code: 451, Message: "temporary failure"}
+		return &smtp.SMTPError{Code: 451, Message: "temporary failure for " + to}
+	}
+	if s.mailbox.IsRecipientUnknown.Load() {
+		return &smtp.SMTPError{Code: 550, Message: "no such user: " + to}
 	}
 	s.recipient = to
 	return nil
@@ -126,6 +131,6 @@ func (s *smtpSession) Data(reader io.Reader) error {
 		return err
 	}
 	body, err := io.ReadAll(message.Body)
-	s.mailbox.messages <- Message{To: s.recipient, Code: string(codePattern.Find(body))}
+	s.mailbox.messages <- Message{To: s.recipient, Body: string(body), Code: string(codePattern.Find(body))}
 	return err
 }

@@ -1,22 +1,16 @@
-// Package apitest runs the real server on loopback for integration tests, each on a database of
-// its own, and validates every response against the contract.
+// Package apitest runs the real server on loopback for integration tests, each on a database schema
+// of its own, and validates every response against the contract.
 package apitest
 
 import (
 	"bytes"
-	"cmp"
 	"context"
-	"crypto/rand"
 	"log/slog"
 	"net"
-	"net/url"
-	"os"
-	"strings"
 	"sync"
 	"sync/atomic"
 	"testing"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
 	"gorm.io/gorm"
@@ -26,11 +20,8 @@ import (
 	"tornante.app/server/internal/database"
 )
 
-const (
-	defaultDatabaseURL = "postgres://postgres@127.0.0.1:5432/postgres"
-	// Secret is the JWT_SECRET of every test server.
-	Secret = "secret-that-only-the-tests-ever-use"
-)
+// Secret is the JWT_SECRET of every test server.
+const Secret = "secret-that-only-the-tests-ever-use"
 
 // Option changes the configuration before the server starts.
 type Option func(*config.Config)
@@ -50,10 +41,10 @@ type Server struct {
 	logs logBuffer
 }
 
-// Start runs a server on a new database.
+// Start runs a server on a new schema.
 func Start(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	settings, err := config.Load(map[string]string{"DATABASE_URL": createDatabase(t), "JWT_SECRET": Secret})
+	settings, err := config.Load(map[string]string{"DATABASE_URL": createSchema(t), "JWT_SECRET": Secret})
 	require.NoError(t, err)
 	settings.BcryptCost = bcrypt.MinCost
 	for _, option := range options {
@@ -62,7 +53,7 @@ func Start(t testing.TB, options ...Option) *Server {
 	return startInstance(t, settings)
 }
 
-// StartSecondInstance runs another server on the same database.
+// StartSecondInstance runs another server on the same schema.
 func (s *Server) StartSecondInstance() *Server {
 	return startInstance(s.t, s.Settings)
 }
@@ -74,23 +65,11 @@ func (s *Server) ReadLogs() string {
 	return s.logs.buffer.String()
 }
 
-// CountRows returns the number of rows in table.
-func (s *Server) CountRows(table string) int {
-	var rowCount int64
-	require.NoError(s.t, s.DB.Table(table).Count(&rowCount).Error)
-	return int(rowCount)
-}
-
-// ExpireRows moves the expiry of every row in table into the past.
-func (s *Server) ExpireRows(table string) {
-	require.NoError(s.t, s.DB.Table(table).Where("true").Update("expires_at", gorm.Expr("now() - interval '1 minute'")).Error)
-}
-
 func startInstance(t testing.TB, settings config.Config) *Server {
 	db, pool, err := database.Open(t.Context(), settings.DatabaseURL, settings.DatabasePoolSize)
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, pool.Close()) })
-	require.NoError(t, database.Migrate(t.Context(), pool))
+	migrateSchema(t, pool)
 
 	listener := listenOnLoopback(t)
 	server := &Server{URL: "http://" + listener.Addr().String(), DB: db, Settings: settings, t: t}
@@ -109,25 +88,6 @@ func startInstance(t testing.TB, settings config.Config) *Server {
 	t.Cleanup(server.Stop)
 	server.NewClient().Get("/health").RequireStatus(200)
 	return server
-}
-
-func createDatabase(t testing.TB) string {
-	adminURL, err := url.Parse(cmp.Or(os.Getenv("TEST_DATABASE_URL"), defaultDatabaseURL))
-	require.NoError(t, err, "TEST_DATABASE_URL must be a URL")
-	admin, err := pgx.Connect(t.Context(), adminURL.String())
-	if err != nil {
-		t.Fatalf("the tests need PostgreSQL at %s; start it or set TEST_DATABASE_URL: %v", adminURL.Redacted(), err)
-	}
-	name := "tornante_test_" + strings.ToLower(rand.Text())
-	_, err = admin.Exec(t.Context(), "CREATE DATABASE "+name)
-	require.NoError(t, err, "the user of TEST_DATABASE_URL must be able to create databases")
-	t.Cleanup(func() {
-		defer admin.Close(context.Background())
-		_, err := admin.Exec(context.Background(), "DROP DATABASE "+name+" WITH (FORCE)")
-		require.NoError(t, err)
-	})
-	adminURL.Path = "/" + name
-	return adminURL.String()
 }
 
 func listenOnLoopback(t testing.TB) net.Listener {

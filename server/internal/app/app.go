@@ -60,7 +60,7 @@ func New(settings config.Config, db *gorm.DB, logger *slog.Logger) (*App, error)
 		DB: db, Sessions: sessions, MaxShareCount: settings.MaxShareCount, MaxStorageBytes: settings.MaxStorageBytes,
 	}
 
-	router := newRouter(settings.AllowedOrigins, logger)
+	router := newRouter(settings.AllowedOrigins, bodyLimiter{sessions}, logger)
 	application := &App{Router: router, db: db, logger: logger, hub: hub, codes: codes}
 	accounts.RegisterRoutes(router)
 	friendships.RegisterRoutes(router)

@@ -13,8 +13,6 @@ import (
 	"tornante.app/server/internal/database"
 )
 
-const blockedBackends = "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation'"
-
 func startBehindDatabaseProxy(t *testing.T) (*apitest.Server, *apitest.Proxy) {
 	var proxy *apitest.Proxy
 	server := apitest.Start(t, func(settings *config.Config) {
@@ -26,7 +24,7 @@ func startBehindDatabaseProxy(t *testing.T) (*apitest.Server, *apitest.Proxy) {
 
 func TestDatabaseRestartGives503AndThenRecovery(t *testing.T) {
 	server, proxy := startBehindDatabaseProxy(t)
-	owner, friend, _ := server.SignUpFriends()
+	owner, friend, _ := server.CreateFriends()
 
 	proxy.Disconnect()
 	owner.Get("/account").RequireError(503, "unavailable")
@@ -41,7 +39,7 @@ func TestDatabaseRestartGives503AndThenRecovery(t *testing.T) {
 
 func TestWebsocketsCloseOnADatabaseRestartAndWorkAfterIt(t *testing.T) {
 	server, proxy := startBehindDatabaseProxy(t)
-	rider := server.SignUp("rider")
+	rider := server.CreateRider("rider")
 	socket := rider.SubscribeToEvents()
 
 	proxy.Disconnect()
@@ -50,36 +48,29 @@ func TestWebsocketsCloseOnADatabaseRestartAndWorkAfterIt(t *testing.T) {
 
 	proxy.Reconnect()
 	socket = rider.SubscribeToEvents()
-	server.SignUp("sender").CreateFriendRequest(rider)
+	server.CreateRider("sender").CreateFriendRequest(rider)
 	assert.Equal(t, "friendships_changed", socket.ReadEvent())
 }
 
-// startBlockedRequest returns once GET /friendships waits for a table lock. It also returns a
-// function that releases the lock, and the channel that receives the response.
-func startBlockedRequest(t *testing.T, server *apitest.Server) (func(), <-chan apitest.Response) {
-	rider := server.SignUp("rider")
-	lock := server.DB.Begin()
-	require.NoError(t, lock.Exec("LOCK TABLE friendships").Error)
-	responses := make(chan apitest.Response, 1)
-	go func() { responses <- rider.Get("/friendships") }()
-	apitest.WaitUntil(t, "the request is blocked", func() bool { return server.CountRows("("+blockedBackends+") blocked") == 1 })
-	return func() { lock.Rollback() }, responses
+// blockFriendList returns once GET /friendships waits for a table lock.
+func blockFriendList(server *apitest.Server) (releaseLock func(), responses <-chan apitest.Response) {
+	rider := server.CreateRider("rider")
+	releaseLock = server.LockTable("friendships")
+	return releaseLock, server.StartBlockedRequest(func() apitest.Response { return rider.Get("/friendships") })
 }
 
 func TestQueryEndedByADatabaseShutdownGives503(t *testing.T) {
 	server := apitest.Start(t)
-	releaseLock, responses := startBlockedRequest(t, server)
-	defer releaseLock()
+	_, responses := blockFriendList(server)
 
-	// This sends the request's connection SQLSTATE 57P01, as a shutdown does.
-	require.NoError(t, server.DB.Exec("SELECT pg_terminate_backend(pid) FROM ("+blockedBackends+") blocked").Error)
+	server.TerminateBlockedQueries()
 
 	(<-responses).RequireError(503, "unavailable")
 }
 
 func TestShutdownCompletesARequestInProgress(t *testing.T) {
 	server := apitest.Start(t)
-	releaseLock, responses := startBlockedRequest(t, server)
+	releaseLock, responses := blockFriendList(server)
 
 	go server.Stop()
 	apitest.WaitUntil(t, "the listener is closed", func() bool {
@@ -96,7 +87,7 @@ func TestShutdownCompletesARequestInProgress(t *testing.T) {
 
 func TestShutdownTellsWebsocketsToReconnect(t *testing.T) {
 	server := apitest.Start(t)
-	socket := server.SignUp("rider").SubscribeToEvents()
+	socket := server.CreateRider("rider").SubscribeToEvents()
 
 	server.Stop()
 
@@ -107,7 +98,7 @@ func TestCleanupDeletesOnlyExpiredRows(t *testing.T) {
 	server := apitest.Start(t)
 	server.SignUp("rider")
 	server.ExpireRows("sessions")
-	current := server.SignUp("other")
+	current := server.CreateRider("other")
 	server.ExpireRows("attempt_counters")
 
 	require.NoError(t, database.DeleteExpiredRows(t.Context(), server.DB))

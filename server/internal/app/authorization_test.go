@@ -10,7 +10,6 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"tornante.app/server/internal/apitest"
-	"tornante.app/server/internal/config"
 )
 
 type object = apitest.Object
@@ -71,9 +70,9 @@ func createHandle() string {
 }
 
 func createScenario(server *apitest.Server) scenario {
-	owner, friend, exFriend := server.SignUp(createHandle()), server.SignUp(createHandle()), server.SignUp(createHandle())
+	owner, friend, exFriend := server.CreateRider(createHandle()), server.CreateRider(createHandle()), server.CreateRider(createHandle())
 	created := scenario{
-		clients:      [5]apitest.Client{owner, friend, exFriend, server.SignUp(createHandle()), server.NewClient()},
+		clients:      [5]apitest.Client{owner, friend, exFriend, server.CreateRider(createHandle()), server.NewClient()},
 		friendshipID: owner.Befriend(friend),
 	}
 	endedFriendshipID := owner.Befriend(exFriend)
@@ -100,10 +99,16 @@ func TestAuthorizationTableCoversEveryRoute(t *testing.T) {
 }
 
 func TestEveryRouteAgainstEveryRole(t *testing.T) {
-	server := apitest.Start(t, apitest.StartMailbox(t).Configure, func(settings *config.Config) { settings.AttemptsPerAddress = 10_000 })
+	server := apitest.Start(t, apitest.StartMailbox(t).Configure)
 	for route, testCase := range authorizationCases {
+		created := createScenario(server)
 		for roleIndex, role := range roles {
-			response := createScenario(server).sendRequest(roleIndex, route, testCase.buildBody)
+			// A successful deletion by one role would change the next role's result.
+			if strings.HasPrefix(route, "DELETE ") {
+				created = createScenario(server)
+			}
+
+			response := created.sendRequest(roleIndex, route, testCase.buildBody)
 
 			assert.Equal(t, testCase.expectedStatuses[roleIndex], response.Status, "%s as %s", route, role)
 		}

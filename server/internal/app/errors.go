@@ -9,23 +9,14 @@ import (
 
 	"tornante.app/server/internal/api"
 	"tornante.app/server/internal/database"
-	"tornante.app/server/internal/sharedride"
 )
 
 var (
 	errInternal        = api.NewError(fiber.StatusInternalServerError, "internal_error", "Something went wrong on the server. Try again.")
-	errBodyTooLarge    = api.NewTooLargeError("", "This request is too large. The limit is 16 KB.")
 	errUpgradeRequired = api.NewError(fiber.StatusUpgradeRequired, "upgrade_required", "This address accepts only websocket connections.")
 )
 
 func writeError(c *fiber.Ctx, err error) error {
-	if errors.Is(err, fiber.ErrRequestEntityTooLarge) {
-		enableLingering(c.Context().Conn())
-		err = errBodyTooLarge
-		if isUpload(&c.Request().Header) {
-			err = sharedride.ErrUploadTooLarge
-		}
-	}
 	refusal := toRefusal(err)
 	if refusal.RetryAfter > 0 {
 		c.Set(fiber.HeaderRetryAfter, strconv.Itoa(int(math.Ceil(refusal.RetryAfter.Seconds()))))

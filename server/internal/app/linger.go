@@ -9,7 +9,7 @@ import (
 
 const lingerTimeout = 5 * time.Second
 
-// lingeringListener lets a client read the 413 for a body that it is still sending. Closing a
+// lingeringListener lets a client read the refusal of a body that it is still sending. Closing a
 // socket with unread input resets the connection, and the client then sees only a network error.
 type lingeringListener struct{ net.Listener }
 

@@ -6,21 +6,17 @@ import (
 	"log/slog"
 	"runtime/debug"
 	"slices"
-	"strings"
 	"time"
 
 	"github.com/gofiber/fiber/v2"
 	"github.com/gofiber/fiber/v2/middleware/cors"
 	"github.com/gofiber/fiber/v2/middleware/helmet"
 	"github.com/gofiber/fiber/v2/middleware/recover"
-	"github.com/valyala/fasthttp"
 
 	"tornante.app/server/internal/api"
-	"tornante.app/server/internal/sharedride"
 )
 
 const (
-	maxBodyBytes   = 16 << 10
 	maxHeaderBytes = 16 << 10
 	readTimeout    = 15 * time.Second
 	// transferTimeout covers a whole ride on a slow mobile connection, in either direction.
@@ -32,7 +28,7 @@ const (
 
 var errOriginNotAllowed = api.NewError(fiber.StatusForbidden, "origin_not_allowed", "This website is not allowed to use the Tornante server.")
 
-func newRouter(allowedOrigins []string, logger *slog.Logger) *fiber.App {
+func newRouter(allowedOrigins []string, bodyLimits bodyLimiter, logger *slog.Logger) *fiber.App {
 	router := fiber.New(fiber.Config{
 		DisableStartupMessage:        true,
 		DisablePreParseMultipartForm: true,
@@ -43,9 +39,9 @@ func newRouter(allowedOrigins []string, logger *slog.Logger) *fiber.App {
 		ReadTimeout:                  readTimeout,
 		WriteTimeout:                 transferTimeout,
 		IdleTimeout:                  idleTimeout,
-		ErrorHandler:                 writeError,
+		ErrorHandler:                 bodyLimits.writeReadError,
 	})
-	router.Server().HeaderReceived = selectBodyLimits
+	router.Server().HeaderReceived = bodyLimits.selectLimits
 
 	isAllowedOrigin := func(origin string) bool { return slices.Contains(allowedOrigins, origin) }
 	router.Use(
@@ -59,19 +55,6 @@ func newRouter(allowedOrigins []string, logger *slog.Logger) *fiber.App {
 		prepareRequest,
 	)
 	return router
-}
-
-// selectBodyLimits runs before the body is read, so an oversized one is refused by its Content-Length.
-func selectBodyLimits(header *fasthttp.RequestHeader) fasthttp.RequestConfig {
-	if isUpload(header) {
-		return fasthttp.RequestConfig{MaxRequestBodySize: sharedride.MaxUploadBytes, ReadTimeout: transferTimeout}
-	}
-	return fasthttp.RequestConfig{MaxRequestBodySize: maxBodyBytes, ReadTimeout: readTimeout}
-}
-
-func isUpload(header *fasthttp.RequestHeader) bool {
-	path, _, _ := strings.Cut(string(header.RequestURI()), "?")
-	return header.IsPost() && path == sharedride.UploadPath
 }
 
 // refuseForeignOrigins also covers websockets, which CORS does not. React Native's websocket

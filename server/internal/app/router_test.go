@@ -1,8 +1,10 @@
 package app_test
 
 import (
+	"bufio"
 	"bytes"
 	"io"
+	"net"
 	"net/http"
 	"strings"
 	"testing"
@@ -82,6 +84,19 @@ func TestOnlyUploadsMayExceed16KiB(t *testing.T) {
 
 	rider.Post("/shared-rides", body).RequireStatus(400)
 	rider.Post("/auth/signin", body).RequireError(413, "too_large")
+}
+
+func TestUploadWithoutAValidTokenIsRefusedBeforeItsBodyArrives(t *testing.T) {
+	connection, err := net.Dial("tcp", strings.TrimPrefix(apitest.Start(t).URL, "http://"))
+	require.NoError(t, err)
+	defer connection.Close()
+
+	_, err = io.WriteString(connection, "POST /shared-rides HTTP/1.1\r\nHost: localhost\r\nAuthorization: Bearer invalid\r\nContent-Length: 1000000\r\n\r\n")
+	require.NoError(t, err)
+
+	response, err := http.ReadResponse(bufio.NewReader(connection), nil)
+	require.NoError(t, err)
+	assert.Equal(t, 401, response.StatusCode)
 }
 
 func TestLogsHoldNoTokenPasswordHandleOrCoordinate(t *testing.T) {

@@ -22,7 +22,7 @@ func getClientNetwork(c *fiber.Ctx, trustedProxies []netip.Prefix) string {
 	header := bytes.Join(c.Request().Header.PeekAll(fiber.HeaderXForwardedFor), []byte(","))
 	for _, entry := range slices.Backward(strings.Split(string(header), ",")) {
 		isTrusted := slices.ContainsFunc(trustedProxies, func(proxy netip.Prefix) bool { return proxy.Contains(address) })
-		forwarded, err := netip.ParseAddr(strings.TrimSpace(entry))
+		forwarded, err := parseForwardedAddress(strings.TrimSpace(entry))
 		if !isTrusted || err != nil {
 			break
 		}
@@ -32,4 +32,12 @@ func getClientNetwork(c *fiber.Ctx, trustedProxies []netip.Prefix) string {
 		return netip.PrefixFrom(address, ipv6SubscriberBits).Masked().String()
 	}
 	return address.String()
+}
+
+// parseForwardedAddress also accepts address:port, which some proxies write.
+func parseForwardedAddress(entry string) (netip.Addr, error) {
+	if addressAndPort, err := netip.ParseAddrPort(entry); err == nil {
+		return addressAndPort.Addr(), nil
+	}
+	return netip.ParseAddr(entry)
 }

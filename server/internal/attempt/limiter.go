@@ -37,7 +37,7 @@ func NewLimiter(db *gorm.DB, settings config.Config) *Limiter {
 
 // CountForAddress counts an attempt by the client address and refuses it past the limit.
 func (l *Limiter) CountForAddress(c *fiber.Ctx) error {
-	return l.incrementCounter(c, l.buildKey(c, "address"), l.settings.AttemptsPerAddress)
+	return l.incrementCounter(c, l.buildKey(c, c.Route().Path, "address"), l.settings.AttemptsPerAddress)
 }
 
 // CountForAccount also counts the attempt for the pair of accountKey and client address.
@@ -45,12 +45,12 @@ func (l *Limiter) CountForAccount(c *fiber.Ctx, accountKey string) error {
 	if err := l.CountForAddress(c); err != nil {
 		return err
 	}
-	return l.incrementCounter(c, l.buildAccountKey(c, accountKey), l.settings.AttemptsPerAccount)
+	return l.incrementCounter(c, l.buildAccountKey(c, c.Route().Path, accountKey), l.settings.AttemptsPerAccount)
 }
 
-// ResetForAccount clears the pair's counter after a successful attempt.
-func (l *Limiter) ResetForAccount(c *fiber.Ctx, accountKey string) error {
-	err := l.db.WithContext(c.UserContext()).Delete(&attemptCounter{}, "key = ?", l.buildAccountKey(c, accountKey)).Error
+// ResetForAccount clears the pair's counter for routePath after a successful attempt.
+func (l *Limiter) ResetForAccount(c *fiber.Ctx, routePath, accountKey string) error {
+	err := l.db.WithContext(c.UserContext()).Delete(&attemptCounter{}, "key = ?", l.buildAccountKey(c, routePath, accountKey)).Error
 	if err != nil {
 		return fmt.Errorf("delete attempt counter: %w", err)
 	}
@@ -78,13 +78,13 @@ func (l *Limiter) incrementCounter(c *fiber.Ctx, key []byte, limit int) error {
 	return &api.Error{Status: http.StatusTooManyRequests, Code: "too_many_attempts", Message: message, RetryAfter: retryAfter}
 }
 
-func (l *Limiter) buildAccountKey(c *fiber.Ctx, accountKey string) []byte {
-	return l.buildKey(c, "account "+accountKey)
+func (l *Limiter) buildAccountKey(c *fiber.Ctx, routePath, accountKey string) []byte {
+	return l.buildKey(c, routePath, "account "+accountKey)
 }
 
 // buildKey is a keyed hash, so the table holds no client address.
-func (l *Limiter) buildKey(c *fiber.Ctx, subject string) []byte {
+func (l *Limiter) buildKey(c *fiber.Ctx, routePath, subject string) []byte {
 	digest := hmac.New(sha256.New, []byte(l.settings.JWTSecret))
-	fmt.Fprintf(digest, "attempt %s %s %s", c.Route().Path, getClientNetwork(c, l.settings.TrustedProxies), subject)
+	fmt.Fprintf(digest, "attempt %s %s %s", routePath, getClientNetwork(c, l.settings.TrustedProxies), subject)
 	return digest.Sum(nil)
 }

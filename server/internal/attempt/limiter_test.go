@@ -128,3 +128,24 @@ func TestAddressesOfOneIPv6NetworkShareALimit(t *testing.T) {
 
 	newForwardedClient(server, "2001:db8::2").SendSignIn("rider", "wrong password").RequireStatus(429)
 }
+
+func TestForwardedAddressMayHaveAPort(t *testing.T) {
+	server := apitest.Start(t, lowerLimits, trustLoopback)
+	exhaustAttempts(newForwardedClient(server, "192.0.2.1:50001"))
+
+	newForwardedClient(server, "192.0.2.1:50002").SendSignIn("rider", "wrong password").RequireStatus(429)
+	newForwardedClient(server, "192.0.2.2:50001").SendSignIn("rider", "wrong password").RequireStatus(401)
+}
+
+func TestSignUpsWithOneEmailAddressAreLimited(t *testing.T) {
+	client := apitest.Start(t, lowerLimits).NewClient()
+	signUp := func(handle, email string) apitest.Response {
+		return client.Post("/auth/signup", apitest.Object{"handle": handle, "password": apitest.Password, "email": email})
+	}
+	for index := range attemptsPerAccount {
+		signUp(fmt.Sprintf("rider%d", index), "rider@example.com").RequireStatus(201)
+	}
+
+	signUp("another", "RIDER@example.com").RequireStatus(429)
+	signUp("another", "another@example.com").RequireStatus(201)
+}

@@ -8,6 +8,7 @@ import (
 	"net"
 	"net/netip"
 	"net/url"
+	"reflect"
 	"strconv"
 	"time"
 
@@ -39,9 +40,14 @@ type Config struct {
 	MailQueue          string         `env:"MAIL_QUEUE" envDefault:"mail"`
 }
 
-// Load parses environment and reports every invalid variable.
+// Load parses environment and returns an error that names an invalid variable.
 func Load(environment map[string]string) (Config, error) {
 	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if parseError, isParseError := errors.AsType[env.ParseError](err); isParseError {
+		// The library names the struct field, not the variable.
+		field, _ := reflect.TypeFor[Config]().FieldByName(parseError.Name)
+		err = fmt.Errorf("%s: %w", field.Tag.Get("env"), parseError.Err)
+	}
 	if err == nil {
 		err = settings.validate()
 	}

@@ -40,6 +40,8 @@ func TestErrorNamesTheInvalidVariable(t *testing.T) {
 		{"DATABASE_URL", map[string]string{"DATABASE_URL": ""}},
 		{"JWT_SECRET", map[string]string{"JWT_SECRET": ""}},
 		{"JWT_SECRET", map[string]string{"JWT_SECRET": "short"}},
+		{"PORT", map[string]string{"PORT": "http"}},
+		{"TRUSTED_PROXIES", map[string]string{"TRUSTED_PROXIES": "192.0.2.1"}},
 		{"BCRYPT_COST", map[string]string{"BCRYPT_COST": "4"}},
 		{"ATTEMPTS_PER_ADDRESS", map[string]string{"ATTEMPTS_PER_ADDRESS": "0"}},
 		{"CORS_ALLOWED_ORIGINS", map[string]string{"CORS_ALLOWED_ORIGINS": "*"}},

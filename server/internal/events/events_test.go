@@ -10,7 +10,7 @@ import (
 
 func TestFriendRequestAndAnswerNotifyTheOtherRider(t *testing.T) {
 	server := apitest.Start(t)
-	sender, recipient := server.SignUp("sender"), server.SignUp("recipient")
+	sender, recipient := server.CreateRider("sender"), server.CreateRider("recipient")
 
 	recipientSocket := recipient.SubscribeToEvents()
 	requestID := sender.CreateFriendRequest(recipient)
@@ -23,7 +23,7 @@ func TestFriendRequestAndAnswerNotifyTheOtherRider(t *testing.T) {
 
 func TestSharingAndUnsharingNotifyARecipientOnAnotherInstance(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.SignUpFriends()
+	owner, friend, _ := server.CreateFriends()
 	socket := friend.WithServer(server.StartSecondInstance()).SubscribeToEvents()
 
 	rideID := owner.ShareRide(friend)
@@ -35,7 +35,7 @@ func TestSharingAndUnsharingNotifyARecipientOnAnotherInstance(t *testing.T) {
 
 func TestAccountDeletionNotifiesFriends(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.SignUpFriends()
+	owner, friend, _ := server.CreateFriends()
 	// A new instance cannot deliver a late event of the set-up.
 	socket := friend.WithServer(server.StartSecondInstance()).SubscribeToEvents()
 
@@ -46,10 +46,10 @@ func TestAccountDeletionNotifiesFriends(t *testing.T) {
 
 func TestStrangerReceivesNoEvents(t *testing.T) {
 	server := apitest.Start(t)
-	stranger := server.SignUp("stranger")
+	stranger := server.CreateRider("stranger")
 	socket := stranger.SubscribeToEvents()
 
-	owner, friend, _ := server.SignUpFriends()
+	owner, friend, _ := server.CreateFriends()
 	owner.ShareRide(friend)
 
 	// Notifications arrive in commit order, so any event would precede this close.
@@ -59,19 +59,19 @@ func TestStrangerReceivesNoEvents(t *testing.T) {
 
 func TestSignOutClosesOnlyThatSessionsWebsocketOnAnyInstance(t *testing.T) {
 	server := apitest.Start(t)
-	first := server.SignUp("rider")
+	first := server.CreateRider("rider")
 	firstSocket := first.WithServer(server.StartSecondInstance()).SubscribeToEvents()
 	secondSocket := server.SignIn("rider").SubscribeToEvents()
 
 	first.Post("/auth/signout", nil).RequireStatus(204)
-	server.SignUp("sender").CreateFriendRequest(first)
+	server.CreateRider("sender").CreateFriendRequest(first)
 
 	assert.Equal(t, apitest.CloseUnauthorized, firstSocket.ReadCloseCode())
 	assert.Equal(t, "friendships_changed", secondSocket.ReadEvent())
 }
 
 func TestAccountDeletionClosesItsWebsockets(t *testing.T) {
-	rider := apitest.Start(t).SignUp("rider")
+	rider := apitest.Start(t).CreateRider("rider")
 	socket := rider.SubscribeToEvents()
 
 	rider.Delete("/account").RequireStatus(204)
@@ -81,7 +81,7 @@ func TestAccountDeletionClosesItsWebsockets(t *testing.T) {
 
 func TestMissingAndRevokedTokensAreRefused(t *testing.T) {
 	server := apitest.Start(t)
-	rider := server.SignUp("rider")
+	rider := server.CreateRider("rider")
 	rider.SubscribeToEvents()
 	rider.Post("/auth/signout", nil).RequireStatus(204)
 
@@ -91,7 +91,7 @@ func TestMissingAndRevokedTokensAreRefused(t *testing.T) {
 
 func TestAcceptsTheOriginThatReactNativeSends(t *testing.T) {
 	server := apitest.Start(t)
-	rider := server.SignUp("rider")
+	rider := server.CreateRider("rider")
 	rider.SubscribeToEvents()
 
 	assert.Equal(t, "ready", rider.WithHeader("Origin", server.URL).DialEvents().ReadEvent())

@@ -15,7 +15,7 @@ import (
 
 func startWithRequest(t *testing.T) (sender, recipient apitest.Client, requestID string) {
 	server := apitest.Start(t)
-	sender, recipient = server.SignUp("sender"), server.SignUp("recipient")
+	sender, recipient = server.CreateRider("sender"), server.CreateRider("recipient")
 	return sender, recipient, sender.CreateFriendRequest(recipient)
 }
 
@@ -67,7 +67,7 @@ func TestUnknownAnswerIsRefused(t *testing.T) {
 }
 
 func TestRequestNeedsAnotherExistingRider(t *testing.T) {
-	rider := apitest.Start(t).SignUp("rider")
+	rider := apitest.Start(t).CreateRider("rider")
 
 	rider.SendFriendRequest(rider).RequireError(400, "self_request")
 	rider.SendFriendRequest(apitest.Client{ID: uuid.NewString()}).RequireError(404, "not_found")
@@ -81,7 +81,7 @@ func TestDuplicateRequestIsRefused(t *testing.T) {
 }
 
 func TestRequestToAFriendIsRefused(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).SignUpFriends()
+	owner, friend, _ := apitest.Start(t).CreateFriends()
 
 	friend.SendFriendRequest(owner).RequireError(409, "already_friends")
 }
@@ -89,7 +89,7 @@ func TestRequestToAFriendIsRefused(t *testing.T) {
 func TestConcurrentCrossingRequestsEndAsOneFriendship(t *testing.T) {
 	server := apitest.Start(t)
 	for index := range 20 {
-		first, second := server.SignUp(fmt.Sprintf("first%d", index)), server.SignUp(fmt.Sprintf("second%d", index))
+		first, second := server.CreateRider(fmt.Sprintf("first%d", index)), server.CreateRider(fmt.Sprintf("second%d", index))
 
 		statuses := apitest.SendConcurrently(
 			func() apitest.Response { return first.SendFriendRequest(second) },
@@ -142,10 +142,10 @@ func TestSenderCanWithdrawARequest(t *testing.T) {
 
 func TestListFiltersByRelation(t *testing.T) {
 	server := apitest.Start(t)
-	owner, _, _ := server.SignUpFriends()
-	owner.CreateFriendRequest(server.SignUp("outgoing"))
-	server.SignUp("incoming").CreateFriendRequest(owner)
-	server.SignUp("stranger").Befriend(server.SignUp("other"))
+	owner, _, _ := server.CreateFriends()
+	owner.CreateFriendRequest(server.CreateRider("outgoing"))
+	server.CreateRider("incoming").CreateFriendRequest(owner)
+	server.CreateRider("stranger").Befriend(server.CreateRider("other"))
 
 	for _, relation := range []string{"friend", "incoming", "outgoing"} {
 		assert.Equal(t, []string{relation}, owner.Get("/friendships?relation="+relation).GetStrings("items.#.user.handle"))
@@ -154,10 +154,10 @@ func TestListFiltersByRelation(t *testing.T) {
 
 func TestPagesCoverRowsWithEqualTimesExactlyOnce(t *testing.T) {
 	server := apitest.Start(t)
-	rider := server.SignUp("rider")
+	rider := server.CreateRider("rider")
 	var expectedIDs []string
 	for index := range 5 {
-		expectedIDs = append(expectedIDs, rider.Befriend(server.SignUp(fmt.Sprintf("friend%d", index))))
+		expectedIDs = append(expectedIDs, rider.Befriend(server.CreateRider(fmt.Sprintf("friend%d", index))))
 	}
 	require.NoError(t, server.DB.Exec("UPDATE friendships SET created_at = now()").Error)
 	slices.Sort(expectedIDs)
@@ -167,7 +167,7 @@ func TestPagesCoverRowsWithEqualTimesExactlyOnce(t *testing.T) {
 }
 
 func TestInvalidListParametersAreRefused(t *testing.T) {
-	rider := apitest.Start(t).SignUp("rider")
+	rider := apitest.Start(t).CreateRider("rider")
 
 	for _, query := range []string{"limit=0", "limit=101", "limit=ten", "cursor=abc", "cursor=f_______________________________", "relation=declined"} {
 		rider.Get("/friendships?"+query).RequireError(400, "invalid_request")
@@ -176,11 +176,11 @@ func TestInvalidListParametersAreRefused(t *testing.T) {
 
 func TestFriendLimitCountsFriendsAndSentRequestsOnly(t *testing.T) {
 	server := apitest.Start(t, func(settings *config.Config) { settings.MaxFriendCount = 1 })
-	rider := server.SignUp("rider")
-	incomingID := server.SignUp("incoming").CreateFriendRequest(rider)
+	rider := server.CreateRider("rider")
+	incomingID := server.CreateRider("incoming").CreateFriendRequest(rider)
 
-	rider.SendFriendRequest(server.SignUp("first")).RequireStatus(201)
+	rider.SendFriendRequest(server.CreateRider("first")).RequireStatus(201)
 
-	rider.SendFriendRequest(server.SignUp("second")).RequireError(409, "friend_limit_reached")
+	rider.SendFriendRequest(server.CreateRider("second")).RequireError(409, "friend_limit_reached")
 	rider.AnswerFriendRequest(incomingID, "accepted").RequireError(409, "friend_limit_reached")
 }

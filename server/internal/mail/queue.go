@@ -17,6 +17,7 @@ const (
 	firstRetryDelay = 2 * time.Second
 	taskTimeout     = time.Minute
 	workerCount     = 4
+	pollInterval    = 200 * time.Millisecond
 )
 
 // Queue stores mail tasks in Redis and runs them with retries.
@@ -36,6 +37,7 @@ func NewQueue(redisURL, name string, logger *slog.Logger) (*Queue, error) {
 	server := asynq.NewServer(connection, asynq.Config{
 		Concurrency:              workerCount,
 		Queues:                   map[string]int{name: 1},
+		TaskCheckInterval:        pollInterval,
 		DelayedTaskCheckInterval: time.Second,
 		Logger:                   queueLogger{logger},
 		LogLevel:                 asynq.WarnLevel,
@@ -60,12 +62,25 @@ func (q *Queue) EnqueueTask(ctx context.Context, task *asynq.Task) error {
 
 // Run passes tasks to handler until ctx ends, then closes the queue.
 func (q *Queue) Run(ctx context.Context, handler asynq.HandlerFunc) error {
-	if err := q.server.Start(handler); err != nil {
+	if err := q.server.Start(discardFailedTasks(handler)); err != nil {
 		return fmt.Errorf("start mail workers: %w", err)
 	}
 	<-ctx.Done()
 	q.server.Shutdown()
 	return q.client.Close()
+}
+
+// discardFailedTasks deletes a task after a permanent failure or its last retry. asynq would
+// archive it, with the rider's handle, for 90 days.
+func discardFailedTasks(handler asynq.HandlerFunc) asynq.HandlerFunc {
+	return func(ctx context.Context, task *asynq.Task) error {
+		err := handler(ctx, task)
+		retryCount, _ := asynq.GetRetryCount(ctx)
+		if err != nil && (errors.Is(err, errUndeliverable) || retryCount >= maxRetryCount) {
+			return fmt.Errorf("%w: %w", asynq.RevokeTask, err)
+		}
+		return err
+	}
 }
 
 // queueLogger implements asynq.Logger.

@@ -12,6 +12,11 @@ import (
 	gomail "github.com/wneessen/go-mail"
 )
 
+const minPermanentReplyCode = 500
+
+// errUndeliverable marks a failure that a retry cannot fix.
+var errUndeliverable = errors.New("undeliverable message")
+
 // Sender delivers plain-text messages.
 type Sender struct {
 	client *gomail.Client
@@ -52,18 +57,25 @@ func NewSender(smtpURL, from string) (*Sender, error) {
 	return &Sender{client: client, from: from}, nil
 }
 
-// SendMessage delivers one message on a new connection.
+// SendMessage delivers one message on a new connection. Its error never holds the recipient's address.
 func (s *Sender) SendMessage(ctx context.Context, to, subject, body string) error {
 	message := gomail.NewMsg()
-	if err := errors.Join(message.From(s.from), message.To(to)); err != nil {
-		return fmt.Errorf("address message: %w", err)
+	if errors.Join(message.From(s.from), message.To(to)) != nil {
+		return fmt.Errorf("%w: invalid address", errUndeliverable)
 	}
 	message.Subject(subject)
 	message.SetBodyString(gomail.TypeTextPlain, body)
-	if err := s.client.DialAndSendWithContext(ctx, message); err != nil {
-		return fmt.Errorf("send message: %w", err)
+	err := s.client.DialAndSendWithContext(ctx, message)
+	sendError, isSendError := errors.AsType[*gomail.SendError](err)
+	if !isSendError {
+		return err
 	}
-	return nil
+	// The text of a SendError holds the recipient, so only its reason and code are kept.
+	err = fmt.Errorf("%s: reply code %d", sendError.Reason, sendError.ErrorCode())
+	if sendError.ErrorCode() >= minPermanentReplyCode {
+		return fmt.Errorf("%w: %w", errUndeliverable, err)
+	}
+	return err
 }
 
 func isLoopback(host string) bool {

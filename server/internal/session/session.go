@@ -11,6 +11,7 @@ import (
 	"github.com/gofiber/fiber/v2"
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	"github.com/valyala/fasthttp"
 	"gorm.io/gorm"
 
 	"tornante.app/server/internal/api"
@@ -79,13 +80,18 @@ func (m *Manager) CheckActive(ctx context.Context, current Session) error {
 	return nil
 }
 
+// ParseHeader is ParseToken for the bearer token of a request.
+func (m *Manager) ParseHeader(header *fasthttp.RequestHeader) (Session, error) {
+	scheme, token, _ := strings.Cut(string(header.Peek(fiber.HeaderAuthorization)), " ")
+	if !strings.EqualFold(scheme, "Bearer") {
+		return Session{}, api.ErrUnauthorized
+	}
+	return m.ParseToken(token)
+}
+
 // Require is middleware that refuses a request without an active session.
 func (m *Manager) Require(c *fiber.Ctx) error {
-	scheme, token, _ := strings.Cut(c.Get(fiber.HeaderAuthorization), " ")
-	if !strings.EqualFold(scheme, "Bearer") {
-		return api.ErrUnauthorized
-	}
-	current, err := m.ParseToken(token)
+	current, err := m.ParseHeader(&c.Request().Header)
 	if err != nil {
 		return err
 	}

@@ -3,7 +3,19 @@ package sharedride
 import (
 	"bytes"
 	"encoding/json"
+	"math"
 	"reflect"
+	"slices"
+
+	"github.com/twpayne/go-polyline"
+)
+
+const (
+	maxRideTimeMs = 48 * 60 * 60 * 1000
+	maxSpeedMps   = 200
+	maxLeanDeg    = 90
+	// At precision 5 a coordinate takes at most six characters.
+	maxPolylineBytesPerPoint = 12
 )
 
 // Required numbers are pointers, so that validation can tell a missing field from zero.
@@ -28,11 +40,12 @@ type position struct {
 	Lon *float64 `json:"lon" validate:"required,min=-180,max=180"`
 }
 
+// trackSection has no validate tags: the validator would allocate an error for every invalid point.
 type trackSection struct {
 	Polyline    string      `json:"polyline"`
-	TimestampMs pointValues `json:"timestampMs" validate:"min=1,dive,ride_time_ms"`
-	LeanDeg     pointValues `json:"leanDeg" validate:"eqfield=TimestampMs,dive,min=-90,max=90"`
-	SpeedMps    pointValues `json:"speedMps" validate:"eqfield=TimestampMs,dive,speed_mps"`
+	TimestampMs pointValues `json:"timestampMs"`
+	LeanDeg     pointValues `json:"leanDeg"`
+	SpeedMps    pointValues `json:"speedMps"`
 }
 
 type corner struct {
@@ -61,4 +74,36 @@ func (v *pointValues) UnmarshalJSON(data []byte) error {
 		return &json.UnmarshalTypeError{Value: "null", Type: reflect.TypeFor[float64]()}
 	}
 	return json.Unmarshal(data, (*[]float64)(v))
+}
+
+func (v pointValues) isValid(pointCount int, minValue, maxValue float64) bool {
+	return len(v) == pointCount && slices.Min(v) >= minValue && slices.Max(v) <= maxValue
+}
+
+// findInvalidField returns the JSON name of the first invalid field, or "" if there is none.
+func (s trackSection) findInvalidField() string {
+	pointCount := len(s.TimestampMs)
+	switch {
+	case pointCount == 0 || !s.TimestampMs.isValid(pointCount, 0, maxRideTimeMs) || !slices.IsSorted(s.TimestampMs):
+		return "timestampMs"
+	case !s.LeanDeg.isValid(pointCount, -maxLeanDeg, maxLeanDeg):
+		return "leanDeg"
+	case !s.SpeedMps.isValid(pointCount, 0, maxSpeedMps):
+		return "speedMps"
+	case !isValidPolyline(s.Polyline, pointCount):
+		return "polyline"
+	default:
+		return ""
+	}
+}
+
+func isValidPolyline(encoded string, pointCount int) bool {
+	if len(encoded) > pointCount*maxPolylineBytesPerPoint {
+		return false
+	}
+	// Scale 1 keeps the coordinates as exact integers, in units of 1e-5 degrees.
+	points, _, err := polyline.Codec{Dim: 2, Scale: 1}.DecodeCoords([]byte(encoded))
+	return err == nil && len(points) == pointCount && !slices.ContainsFunc(points, func(point []float64) bool {
+		return math.Abs(point[0]) > 90e5 || math.Abs(point[1]) > 180e5
+	})
 }

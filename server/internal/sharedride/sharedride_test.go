@@ -25,7 +25,7 @@ func listFeedIDs(client apitest.Client) []string {
 }
 
 func TestRecipientReadsExactlyWhatWasUploaded(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).SignUpFriends()
+	owner, friend, _ := apitest.Start(t).CreateFriends()
 	upload := apitest.BuildUpload(friend)
 	owner.Post("/shared-rides", upload).RequireStatus(201)
 
@@ -38,7 +38,7 @@ func TestRecipientReadsExactlyWhatWasUploaded(t *testing.T) {
 }
 
 func TestFeedCarriesTheOwnerAndSummaryButNoTrack(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).SignUpFriends()
+	owner, friend, _ := apitest.Start(t).CreateFriends()
 	owner.ShareRide(friend)
 
 	item := friend.Get("/friends/rides").RequireStatus(200).Get("items.0")
@@ -50,8 +50,8 @@ func TestFeedCarriesTheOwnerAndSummaryButNoTrack(t *testing.T) {
 
 func TestOnlyTheOwnerSeesTheRecipients(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.SignUpFriends()
-	another := server.SignUp("another")
+	owner, friend, _ := server.CreateFriends()
+	another := server.CreateRider("another")
 	another.Befriend(owner)
 	rideID := owner.ShareRide(friend, another)
 
@@ -62,8 +62,8 @@ func TestOnlyTheOwnerSeesTheRecipients(t *testing.T) {
 
 func TestFriendWhoWasNotChosenHasNoAccess(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.SignUpFriends()
-	another := server.SignUp("another")
+	owner, friend, _ := server.CreateFriends()
+	another := server.CreateRider("another")
 	owner.Befriend(another)
 
 	rideID := owner.ShareRide(friend)
@@ -74,11 +74,11 @@ func TestFriendWhoWasNotChosenHasNoAccess(t *testing.T) {
 
 func TestEveryRecipientMustBeAnAcceptedFriend(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.SignUpFriends()
-	pending := server.SignUp("pending")
+	owner, friend, _ := server.CreateFriends()
+	pending := server.CreateRider("pending")
 	owner.CreateFriendRequest(pending)
 
-	for _, recipient := range []apitest.Client{pending, server.SignUp("stranger"), owner} {
+	for _, recipient := range []apitest.Client{pending, server.CreateRider("stranger"), owner} {
 		owner.Post("/shared-rides", apitest.BuildUpload(friend, recipient)).RequireError(403, "recipient_not_friend")
 	}
 
@@ -86,7 +86,7 @@ func TestEveryRecipientMustBeAnAcceptedFriend(t *testing.T) {
 }
 
 func TestRemovingAFriendEndsAccessBothWaysPermanently(t *testing.T) {
-	owner, friend, friendshipID := apitest.Start(t).SignUpFriends()
+	owner, friend, friendshipID := apitest.Start(t).CreateFriends()
 	ownerRideID, friendRideID := owner.ShareRide(friend), friend.ShareRide(owner)
 
 	friend.Delete("/friendships/" + friendshipID).RequireStatus(204)
@@ -98,24 +98,63 @@ func TestRemovingAFriendEndsAccessBothWaysPermanently(t *testing.T) {
 	assert.Empty(t, listFeedIDs(friend))
 }
 
-func TestUploadConcurrentWithRemovalLeavesNoAccess(t *testing.T) {
+// sendDuringUpload sends a request while the upload's transaction is open and has passed its
+// friendship check, and returns both statuses.
+func sendDuringUpload(server *apitest.Server, owner apitest.Client, upload object, sendRequest func() apitest.Response) []int {
+	releaseLock := server.LockTable("shared_ride_contents")
+	uploadResponses := server.StartBlockedRequest(func() apitest.Response { return owner.Post("/shared-rides", upload) })
+	otherResponses := server.StartBlockedRequest(sendRequest)
+	releaseLock()
+	return []int{(<-uploadResponses).Status, (<-otherResponses).Status}
+}
+
+func TestRemovingAFriendDuringAnUploadLeavesNoAccess(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend := server.SignUp("owner"), server.SignUp("friend")
-	for range 20 {
-		friendshipID := owner.Befriend(friend)
+	owner, friend, friendshipID := server.CreateFriends()
 
-		statuses := apitest.SendConcurrently(
-			func() apitest.Response { return owner.Post("/shared-rides", apitest.BuildUpload(friend)) },
-			func() apitest.Response { return friend.Delete("/friendships/" + friendshipID) },
-		)
+	statuses := sendDuringUpload(server, owner, apitest.BuildUpload(friend), func() apitest.Response {
+		return friend.Delete("/friendships/" + friendshipID)
+	})
 
-		assert.Contains(t, [][]int{{201, 204}, {403, 204}}, statuses)
-		assert.Empty(t, listFeedIDs(friend))
-	}
+	assert.Equal(t, []int{201, 204}, statuses)
+	assert.Empty(t, listFeedIDs(friend))
+}
+
+func TestDeletingAShareDuringItsUploadLeavesNoShare(t *testing.T) {
+	server := apitest.Start(t)
+	owner, friend, _ := server.CreateFriends()
+	upload := apitest.BuildUpload(friend)
+
+	statuses := sendDuringUpload(server, owner, upload, func() apitest.Response {
+		return owner.Delete("/shared-rides/" + upload["id"].(string))
+	})
+
+	assert.Equal(t, []int{201, 204}, statuses)
+	assert.Empty(t, listFeedIDs(friend))
+}
+
+func TestDeletingTheOwnerDuringAnUploadLeavesNoShare(t *testing.T) {
+	server := apitest.Start(t)
+	owner, friend, _ := server.CreateFriends()
+
+	statuses := sendDuringUpload(server, owner, apitest.BuildUpload(friend), func() apitest.Response { return owner.Delete("/account") })
+
+	assert.Equal(t, []int{201, 204}, statuses)
+	assert.Zero(t, server.CountRows("shared_rides"))
+}
+
+func TestDeletingTheRecipientDuringAnUploadLeavesNoGrant(t *testing.T) {
+	server := apitest.Start(t)
+	owner, friend, _ := server.CreateFriends()
+
+	statuses := sendDuringUpload(server, owner, apitest.BuildUpload(friend), func() apitest.Response { return friend.Delete("/account") })
+
+	assert.Equal(t, []int{201, 204}, statuses)
+	assert.Zero(t, server.CountRows("shared_ride_grants"))
 }
 
 func TestConcurrentRetriesCreateOneShare(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).SignUpFriends()
+	owner, friend, _ := apitest.Start(t).CreateFriends()
 	upload := apitest.BuildUpload(friend)
 	sendUpload := func() apitest.Response { return owner.Post("/shared-rides", upload) }
 
@@ -124,7 +163,7 @@ func TestConcurrentRetriesCreateOneShare(t *testing.T) {
 }
 
 func TestRetryAfterBefriendingAgainDoesNotRestoreAccess(t *testing.T) {
-	owner, friend, friendshipID := apitest.Start(t).SignUpFriends()
+	owner, friend, friendshipID := apitest.Start(t).CreateFriends()
 	upload := apitest.BuildUpload(friend)
 	owner.Post("/shared-rides", upload).RequireStatus(201)
 	owner.Delete("/friendships/" + friendshipID).RequireStatus(204)
@@ -136,7 +175,7 @@ func TestRetryAfterBefriendingAgainDoesNotRestoreAccess(t *testing.T) {
 }
 
 func TestDifferentUploadWithAUsedIDIsRefused(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).SignUpFriends()
+	owner, friend, _ := apitest.Start(t).CreateFriends()
 	upload := apitest.BuildUpload(friend)
 	owner.Post("/shared-rides", upload).RequireStatus(201)
 
@@ -146,7 +185,7 @@ func TestDifferentUploadWithAUsedIDIsRefused(t *testing.T) {
 }
 
 func TestAnotherAccountCannotOverwriteAShare(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).SignUpFriends()
+	owner, friend, _ := apitest.Start(t).CreateFriends()
 	upload := apitest.BuildUpload(owner)
 
 	upload["id"] = owner.ShareRide(friend)
@@ -156,7 +195,7 @@ func TestAnotherAccountCannotOverwriteAShare(t *testing.T) {
 
 func TestDeletingAShareRemovesItForTheRecipient(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.SignUpFriends()
+	owner, friend, _ := server.CreateFriends()
 	rideID := owner.ShareRide(friend)
 
 	owner.Delete("/shared-rides/" + rideID).RequireStatus(204)
@@ -166,11 +205,11 @@ func TestDeletingAShareRemovesItForTheRecipient(t *testing.T) {
 }
 
 func TestMalformedIDIsNotFound(t *testing.T) {
-	apitest.Start(t).SignUp("rider").Get("/shared-rides/not-a-uuid").RequireError(404, "not_found")
+	apitest.Start(t).CreateRider("rider").Get("/shared-rides/not-a-uuid").RequireError(404, "not_found")
 }
 
 func TestListsPageNewestFirst(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).SignUpFriends()
+	owner, friend, _ := apitest.Start(t).CreateFriends()
 	var expectedIDs []string
 	for range 5 {
 		expectedIDs = append([]string{owner.ShareRide(friend)}, expectedIDs...)
@@ -181,7 +220,7 @@ func TestListsPageNewestFirst(t *testing.T) {
 }
 
 func TestNewShareDoesNotShiftTheNextPage(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).SignUpFriends()
+	owner, friend, _ := apitest.Start(t).CreateFriends()
 	oldestID := owner.ShareRide(friend)
 	owner.ShareRide(friend)
 	cursor := friend.Get("/friends/rides?limit=1").Get("nextCursor").Str
@@ -193,9 +232,9 @@ func TestNewShareDoesNotShiftTheNextPage(t *testing.T) {
 
 func TestQueryCountDoesNotGrowWithThePage(t *testing.T) {
 	server := apitest.Start(t)
-	rider := server.SignUp("rider")
+	rider := server.CreateRider("rider")
 	for index := range 5 {
-		friend := server.SignUp(fmt.Sprintf("friend%d", index))
+		friend := server.CreateRider(fmt.Sprintf("friend%d", index))
 		rider.Befriend(friend)
 		rider.ShareRide(friend)
 		friend.ShareRide(rider)
@@ -217,7 +256,7 @@ func TestStorageLimitsRefuseAShareUntilAnotherIsDeleted(t *testing.T) {
 		"bytes": func(settings *config.Config) { settings.MaxStorageBytes = 400 },
 	} {
 		t.Run(name, func(t *testing.T) {
-			owner, friend, _ := apitest.Start(t, option).SignUpFriends()
+			owner, friend, _ := apitest.Start(t, option).CreateFriends()
 			rideID := owner.ShareRide(friend)
 
 			owner.Post("/shared-rides", apitest.BuildUpload(friend)).RequireError(409, "storage_limit_reached")

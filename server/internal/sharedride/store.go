@@ -132,6 +132,10 @@ func insertRide(tx *gorm.DB, ride sharedRide, content sharedRideContent, friends
 }
 
 func removeRide(tx *gorm.DB, ownerID, id uuid.UUID) error {
+	// Without the lock, a deletion would miss an uncommitted upload of the same id.
+	if _, err := account.LockCaller(tx, ownerID); err != nil {
+		return err
+	}
 	var recipientIDs []uuid.UUID
 	if err := tx.Model(&sharedRideGrant{}).Where("shared_ride_id = ?", id).Pluck("recipient_id", &recipientIDs).Error; err != nil {
 		return err

@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"math"
 	"reflect"
 	"slices"
 	"strings"
@@ -13,7 +12,6 @@ import (
 	"github.com/go-playground/validator/v10"
 	"github.com/gofiber/fiber/v2"
 	"github.com/google/uuid"
-	"github.com/twpayne/go-polyline"
 
 	"tornante.app/server/internal/api"
 )
@@ -26,8 +24,6 @@ const (
 	maxSectionCount   = 20_000
 	maxCornerCount    = 30_000
 	maxRecipientCount = 100
-	// At precision 5 a coordinate takes at most six characters.
-	maxPolylineBytesPerPoint = 12
 )
 
 var (
@@ -46,7 +42,7 @@ type upload struct {
 	ID           uuid.UUID      `json:"id"`
 	RecipientIDs []uuid.UUID    `json:"recipientIds"`
 	Summary      rideSummary    `json:"summary"`
-	Track        []trackSection `json:"track" validate:"min=1,dive"`
+	Track        []trackSection `json:"track" validate:"min=1"`
 	Corners      []corner       `json:"corners" validate:"dive"`
 }
 
@@ -110,25 +106,11 @@ func (u upload) validate() error {
 		return newInvalidRideError("summary.name")
 	}
 	for index, section := range u.Track {
-		if !slices.IsSorted(section.TimestampMs) {
-			return newInvalidRideError(fmt.Sprintf("track[%d].timestampMs", index))
-		}
-		if !isValidPolyline(section.Polyline, len(section.TimestampMs)) {
-			return newInvalidRideError(fmt.Sprintf("track[%d].polyline", index))
+		if field := section.findInvalidField(); field != "" {
+			return newInvalidRideError(fmt.Sprintf("track[%d].%s", index, field))
 		}
 	}
 	return nil
-}
-
-func isValidPolyline(encoded string, pointCount int) bool {
-	if len(encoded) > pointCount*maxPolylineBytesPerPoint {
-		return false
-	}
-	// Scale 1 keeps the coordinates as exact integers, in units of 1e-5 degrees.
-	points, _, err := polyline.Codec{Dim: 2, Scale: 1}.DecodeCoords([]byte(encoded))
-	return err == nil && len(points) == pointCount && !slices.ContainsFunc(points, func(point []float64) bool {
-		return math.Abs(point[0]) > 90e5 || math.Abs(point[1]) > 180e5
-	})
 }
 
 func newInvalidRideError(field string) error {
@@ -142,8 +124,8 @@ func newUploadValidator() *validator.Validate {
 	validate := validator.New(validator.WithRequiredStructEnabled())
 	validate.RegisterTagNameFunc(func(field reflect.StructField) string { return field.Tag.Get("json") })
 	validate.RegisterAlias("epoch_ms", "min=0,max=32503680000000")
-	validate.RegisterAlias("ride_time_ms", "min=0,max=172800000")
-	validate.RegisterAlias("speed_mps", "min=0,max=200")
-	validate.RegisterAlias("lean_magnitude", "min=0,max=90")
+	validate.RegisterAlias("ride_time_ms", fmt.Sprintf("min=0,max=%d", maxRideTimeMs))
+	validate.RegisterAlias("speed_mps", fmt.Sprintf("min=0,max=%d", maxSpeedMps))
+	validate.RegisterAlias("lean_magnitude", fmt.Sprintf("min=0,max=%d", maxLeanDeg))
 	return validate
 }

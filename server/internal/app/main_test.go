@@ -1,0 +1,9 @@
+package app_test
+
+import (
+	"testing"
+
+	"tornante.app/server/internal/apitest"
+)
+
+func TestMain(m *testing.M) { apitest.RunTests(m) }
