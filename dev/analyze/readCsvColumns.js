@@ -24,7 +24,8 @@ export function readCsvColumns(filePath, ranges) {
   return new Promise((resolve, reject) => {
     Papa.parse(source, {
       delimitersToGuess: [',', ';', '\t'],
-      skipEmptyLines: false,
+      // Fields are trimmed, so this also reads CRLF, and files that mix the two.
+      newline: '\n',
       beforeFirstChunk: text => text.trimStart(),
       chunk({ data }, parser) {
         try {
@@ -56,14 +57,14 @@ function createTable(ranges) {
   let durationMs = 0;
 
   function addRow(fields) {
-    if (fields.every(field => field.trim() === '')) {
+    if (fields.every(isBlank)) {
       return;
     }
     if (!header) {
       header = readHeader(fields, names);
       return;
     }
-    if (fields.length < header.minFieldCount || fields.slice(header.fieldCount).some(Boolean)) {
+    if (fields.length < header.minFieldCount || !fields.slice(header.fieldCount).every(isBlank)) {
       throw new Error(`expected ${header.fieldCount} fields, found ${fields.length}.`);
     }
     if (rowCount === columns[0].length) {
@@ -85,12 +86,16 @@ function createTable(ranges) {
   return { addRow, getColumns };
 }
 
+function isBlank(field) {
+  return field.trim() === '';
+}
+
 function readHeader(fields, names) {
   const headings = fields.map(field => field.trim().toLowerCase());
   const missing = names.filter(name => !headings.includes(name));
   if (missing.length > 0) {
     throw new Error(
-      `the header lacks ${missing.join(', ')}. The first row of a UTF-8 file must name ${names.join(',')}.`,
+      `the header lacks ${missing.join(', ')}. The file must be UTF-8 with LF or CRLF line ends, and its first row must name ${names.join(',')}.`,
     );
   }
   const repeated = names.find(name => headings.indexOf(name) !== headings.lastIndexOf(name));

@@ -27,6 +27,7 @@ const createRows = (count, getRow) =>
 test.each([
   ['a clean file', MOTION],
   ['a byte order mark and CRLF', `\uFEFF${MOTION.replaceAll('\n', '\r\n')}`],
+  ['mixed line ends', MOTION.replace('\n', '\r\n')],
   ['semicolons', MOTION.replaceAll(',', ';')],
   ['blank rows', MOTION.replaceAll('\n', '\n\n')],
   ['padded fields and upper-case headings', MOTION.replaceAll(',', ' , ').toUpperCase()],

@@ -1,7 +1,6 @@
 import { ANALYSIS_VERSION } from './analysisVersion';
 import { estimateAttitude } from './attitude/estimateAttitude';
 import { buildTrack } from './buildTrack';
-import { BINS_PER_BLOCK } from './constants';
 import { detectBrakingZones } from './events/detectBrakingZones';
 import { detectCorners } from './events/detectCorners';
 import { detectWheelies } from './events/detectWheelies';
@@ -102,9 +101,7 @@ async function runPipeline(unalignedInput, recorderGaps, firmMount, reportProgre
   await reportProgress(0.9);
 
   const corners = detectCorners(series, attitude.heading);
-  const getForwardNoise = sample =>
-    attitude.blocks[Math.floor(sample / BINS_PER_BLOCK)].forwardNoise;
-  const brakingZones = detectBrakingZones(series, corners, getForwardNoise);
+  const brakingZones = detectBrakingZones(series, corners, attitude.blocks);
   const wheelies = firmMount ? detectWheelies(series, attitude, input) : [];
   await reportProgress(0.95);
 

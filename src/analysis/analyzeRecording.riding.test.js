@@ -92,6 +92,17 @@ describe('mount', () => {
     expect(analysis.wheelies).toEqual([]);
   });
 
+  test.each([1, 2, 3, 4])('recovers the lean at once after handling %i', async seed => {
+    const events = [{ type: 'phone_handled', startS: 2, durationS: 30 }];
+
+    const { analysis, truth } = await analyzeScenario({
+      seed,
+      sections: [createStraight(10), createStop(34, events), ...WARM_UP_SECTIONS],
+    });
+
+    expect(getLeanRmsDeg(truth, analysis.series)).toBeLessThan(1);
+  });
+
   test.each(['roll', 'pitch', 'yaw'])('notes a 20° slip in %s and recalibrates', async axis => {
     const { analysis, truth } = await analyzeScenario({
       durationS: 200,

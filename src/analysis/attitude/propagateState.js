@@ -1,13 +1,31 @@
 import { BINS_PER_BLOCK, GRAVITY_MPS2, INTERVAL_S } from '../constants';
 import { clamp } from '../math/statistics';
+import { MIN_RIDING_SPEED_MPS } from '../thresholds';
 import * as State from './stateLayout';
 
 const { ROLL, PITCH, HEADING, SPEED, SIDESLIP, BIAS_X, BIAS_Y, BIAS_Z } = State;
 const { sin, cos } = Math;
 const { HEIGHT, REACH, MOUNT_PITCH, SQUAT } = State;
 
-/** Keeps the Euler angles away from their singularity when the phone is not on a riding bike. */
-const MAX_ANGLE_RAD = 1.35;
+// Bounds of a bike's state. Beyond them the linearisation fails, and the filter would not recover.
+const MAX_RIDING_ANGLE_RAD = 1.2;
+const MAX_STOPPED_ANGLE_RAD = 0.45;
+const MAX_SIDESLIP_MPS = 3;
+const MAX_SPEED_ERROR_MPS = 8;
+
+/** Brings `state` back into bounds before the step that starts in `block`. */
+export function constrainState(state, { source, isMeasured }) {
+  const isStopped = source.hasGnss && source.speedMps < MIN_RIDING_SPEED_MPS;
+  const maxAngleRad = isStopped ? MAX_STOPPED_ANGLE_RAD : MAX_RIDING_ANGLE_RAD;
+  const maxPitchRad = isMeasured ? maxAngleRad : MAX_STOPPED_ANGLE_RAD;
+  state[ROLL] = clamp(state[ROLL], -maxAngleRad, maxAngleRad);
+  state[PITCH] = clamp(state[PITCH], -maxPitchRad, maxPitchRad);
+  state[SIDESLIP] = clamp(state[SIDESLIP], -MAX_SIDESLIP_MPS, MAX_SIDESLIP_MPS);
+  if (source.hasGnss) {
+    const marginMps = MAX_SPEED_ERROR_MPS + Math.abs(source.forwardMps2);
+    state[SPEED] = clamp(state[SPEED], source.speedMps - marginMps, source.speedMps + marginMps);
+  }
+}
 
 /**
  * Integrates bins `start` to `end` into `state`, and writes the samples after `start` to `track`.
@@ -32,8 +50,8 @@ export function propagateState(state, motion, start, end, track) {
   const pitchToTravel = state[MOUNT_PITCH] + state[SQUAT] * forwardMps2;
   const gravityStep = GRAVITY_MPS2 * INTERVAL_S;
 
-  let roll = clamp(state[ROLL], -MAX_ANGLE_RAD, MAX_ANGLE_RAD);
-  let pitch = clamp(state[PITCH], -MAX_ANGLE_RAD, MAX_ANGLE_RAD);
+  let roll = state[ROLL];
+  let pitch = state[PITCH];
   let heading = state[HEADING];
   let speed = state[SPEED];
   let sideslip = state[SIDESLIP];

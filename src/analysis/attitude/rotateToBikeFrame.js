@@ -1,18 +1,23 @@
 import { BINS_PER_BLOCK, GRAVITY_MPS2, INTERVAL_S } from '../constants';
 import { computeMovingAverage } from '../math/filters';
-import { addScaled, getNorm, projectOnAxes } from '../math/vector';
+import { findRanges } from '../math/ranges';
+import { addScaled, dot, getNorm, projectOnAxes } from '../math/vector';
 import { MIN_RIDING_SPEED_MPS } from '../thresholds';
 
 const NOISE_RADIUS_BLOCKS = 8;
 // Noise densities that remain without any vibration, in (rad/s)²·s and (m/s²)²·s.
 const MIN_RATE_NOISE = 0.0015 ** 2;
 const MIN_FORCE_NOISE = 0.03 ** 2;
+// The same, per (rad/s)² of rotation at a stop.
+const HANDLING_RATE_NOISE = 0.1 ** 2;
+const HANDLING_FORCE_NOISE = 1;
 const FAILED_FORCE_NOISE = 1.5 ** 2;
 const MISSING_RATE_NOISE = 0.15 ** 2;
 /** Error of a linearly interpolated rate, as variance of the angle per s⁴ of gap. */
 const BRIDGED_ANGLE_VARIANCE = 0.12 ** 2;
 const MAX_RIDING_RATE_RAD_PER_S = 2.5;
 const MAX_YAW_RATE_ERROR_RAD_PER_S = 0.8;
+const HANDLING_MARGIN_BLOCKS = 2;
 /** Sines of the largest tilts of gravity that a bike shows when riding and when stopped. */
 const MAX_RIDING_TILT_SINE = 0.85;
 const MAX_STOPPED_TILT_SINE = 0.45;
@@ -54,18 +59,23 @@ export function rotateToBikeFrame(input, range, { axes, rateBias }) {
     const force = projectOnAxes(source.force, axes);
     const rate = projectOnAxes(addScaled(source.rate, rateBias, -1), axes);
     const isDisturbed = source.hasMotion && checkDisturbed(source, force, rate);
+    // At a stop, a turning phone may be in the rider's hand, where no model of the bike holds.
+    const handling = source.speedMps < MIN_RIDING_SPEED_MPS ? dot(rate, rate) : 0;
+    const rateFloor = MIN_RATE_NOISE + HANDLING_RATE_NOISE * handling;
+    const forceFloor = MIN_FORCE_NOISE + HANDLING_FORCE_NOISE * handling;
     return {
       source,
       force,
       rate,
       isDisturbed,
       isMeasured: source.hasMotion && !isDisturbed,
-      rollNoise: rollNoise[index] + MIN_RATE_NOISE,
-      turnNoise: turnNoise[index] + MIN_RATE_NOISE,
-      forwardNoise: forwardNoise[index] + MIN_FORCE_NOISE,
-      lateralNoise: lateralNoise[index] + MIN_FORCE_NOISE,
+      rollNoise: rollNoise[index] + rateFloor,
+      turnNoise: turnNoise[index] + rateFloor,
+      forwardNoise: forwardNoise[index] + forceFloor,
+      lateralNoise: lateralNoise[index] + forceFloor,
     };
   });
+  extendHandling(motion.blocks);
   motion.blocks.forEach((_, index) => substituteReadings(motion, index));
   addBridgingNoise(motion, input.emptyRanges);
   return motion;
@@ -139,6 +149,19 @@ function checkDisturbed(source, force, rate) {
     (hasCourse && Math.abs(yawRateError) > MAX_YAW_RATE_ERROR_RAD_PER_S) ||
     forwardGravity ** 2 + leftGravity ** 2 > maxTiltMps2 ** 2
   );
+}
+
+/** A handled phone passes through its mounted orientation now and then, and is still handled. */
+function extendHandling(blocks) {
+  for (const { start, end } of findRanges(blocks.length, index => blocks[index].isDisturbed)) {
+    const nearby = blocks.slice(
+      Math.max(0, start - HANDLING_MARGIN_BLOCKS),
+      end + HANDLING_MARGIN_BLOCKS,
+    );
+    for (const block of nearby.filter(({ source }) => source.speedMps < MIN_RIDING_SPEED_MPS)) {
+      block.isMeasured = false;
+    }
+  }
 }
 
 function substituteReadings({ force, rate, blocks }, index) {

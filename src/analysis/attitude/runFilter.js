@@ -1,8 +1,10 @@
 import { BINS_PER_BLOCK } from '../constants';
 import { createKalmanSmoother } from '../math/createKalmanSmoother';
+import { findRanges } from '../math/ranges';
+import { MIN_RIDING_SPEED_MPS } from '../thresholds';
 import { applyMeasurements } from './applyMeasurements';
 import { linearizeStep, PROCESS_MODEL } from './linearizeStep';
-import { propagateState } from './propagateState';
+import { constrainState, propagateState } from './propagateState';
 import {
   HEADING,
   MOTION_STATE_COUNT,
@@ -13,6 +15,7 @@ import {
   STATE_PRIORS,
 } from './stateLayout';
 
+const MIN_CALIBRATION_RUN_BLOCKS = 8;
 const MAX_STEP_BINS = 1.5 * BINS_PER_BLOCK;
 // Smoothing runs on overlapping windows, which bounds memory and the time between yields.
 const WINDOW_STEPS = 600;
@@ -28,8 +31,16 @@ const TRACK_CHANNELS = { roll: ROLL, pitch: PITCH, heading: HEADING, speed: SPEE
 export function estimateConstants(motion, gnss) {
   const priorMeans = STATE_PRIORS.map(([mean]) => mean);
   const filter = createFilter(motion, gnss, priorMeans, true);
-  while (filter.sample < motion.length) {
-    runStep(filter);
+  const { blocks } = motion;
+  // Only riding shows the constants. A stop or a gap would corrupt them, so the pass skips it.
+  for (const range of findRanges(blocks.length, index => isRiding(blocks[index]))) {
+    if (range.end - range.start >= MIN_CALIBRATION_RUN_BLOCKS) {
+      const end = Math.min(motion.length, range.end * BINS_PER_BLOCK);
+      restartMotion(filter, range.start);
+      while (filter.sample + MAX_STEP_BINS <= end) {
+        runStep(filter);
+      }
+    }
   }
   return filter.state;
 }
@@ -45,6 +56,7 @@ export async function estimateTrack(motion, gnss, calibratedState, reportProgres
   );
   const filter = createFilter(motion, gnss, initialState, false);
   const pendingSteps = [];
+  restartMotion(filter, 0);
   while (filter.sample < motion.length) {
     pendingSteps.push(runStep(filter));
     const isLast = filter.sample === motion.length;
@@ -60,12 +72,26 @@ export async function estimateTrack(motion, gnss, calibratedState, reportProgres
   return filter.track;
 }
 
+function isRiding({ source, isMeasured }) {
+  return isMeasured && source.hasGnss && source.speedMps > MIN_RIDING_SPEED_MPS;
+}
+
+/** Moves the filter to the start of a block, where it knows only what GNSS gives of the motion. */
+function restartMotion(filter, blockIndex) {
+  const { state, smoother, motion } = filter;
+  const { leanRad, speedMps } = motion.blocks[blockIndex].source;
+  filter.sample = blockIndex * BINS_PER_BLOCK;
+  for (let index = 0; index < PROCESS_MODEL.dynamicCount; index++) {
+    state[index] = 0;
+    smoother.resetState(index, STATE_PRIORS[index][1] ** 2);
+  }
+  state[ROLL] = leanRad;
+  state[SPEED] = speedMps;
+}
+
 function createFilter(motion, gnss, state, isCalibrating) {
   const stateCount = isCalibrating ? STATE_PRIORS.length : MOTION_STATE_COUNT;
   const variances = STATE_PRIORS.slice(0, stateCount).map(([, deviation]) => deviation ** 2);
-  const { leanRad, speedMps } = motion.blocks[0].source;
-  state[ROLL] = leanRad;
-  state[SPEED] = speedMps;
   const outputCount = isCalibrating ? 0 : OUTPUT_STATE_COUNT;
   const sampleCount = motion.length + 1;
   return {
@@ -96,6 +122,7 @@ function runStep(filter) {
   const hasFix = fixSample <= Math.min(start + MAX_STEP_BINS, motion.length);
   const end = hasFix ? fixSample : Math.min(start + BINS_PER_BLOCK, motion.length);
 
+  constrainState(state, motion.blocks[Math.floor(start / BINS_PER_BLOCK)]);
   const before = state.slice(0, OUTPUT_STATE_COUNT);
   propagateState(state, motion, start, end, filter.track);
   filter.smoother.predict(linearizeStep(before, state, motion, start, end));

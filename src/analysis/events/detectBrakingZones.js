@@ -1,4 +1,4 @@
-import { GRAVITY_MPS2, INTERVAL_MS } from '../constants';
+import { BINS_PER_BLOCK, GRAVITY_MPS2, INTERVAL_MS } from '../constants';
 import { computeMovingAverage, interpolateAt } from '../math/filters';
 import { countFlags, findRangesBelow, mergeRanges, setFlags } from '../math/ranges';
 import { SERIES_FLAGS } from '../seriesFlags';
@@ -21,17 +21,19 @@ const MAX_DECELERATION_G = 1.8;
 const MIN_Z_SCORE = 2;
 const MAX_SPEED_MARGIN_MPS = 1;
 const MIN_SPEED_LOSS_MPS = (BRAKING_DECELERATION_G * GRAVITY_MPS2 * MIN_BRAKING_DURATION_MS) / 1000;
+const MIN_GNSS_LOSS_SHARE = 0.55;
 /** A zone belongs to the corner that it overlaps, or that starts this soon after it. */
 const MAX_CORNER_DELAY_MS = 3000;
 
 /**
  * Finds the braking zones, sets the `BRAKING` flag over them, and sets `brakingZoneId` on `corners`.
  *
- * @param {(sample: number) => number} getForwardNoise The accelerometer's density, (m/s²)²·s.
+ * @param {object[]} blocks Bike-frame blocks, for the accelerometer's noise and the GNSS speed.
  * @returns {object[]} The zones in time order.
  */
-export function detectBrakingZones(series, corners, getForwardNoise) {
+export function detectBrakingZones(series, corners, blocks) {
   const { accelerationG } = series;
+  const getForwardNoise = sample => blocks[Math.floor(sample / BINS_PER_BLOCK)].forwardNoise;
   const getDeceleration = index => -accelerationG[index];
   const ranges = mergeRanges(
     findRangesBelow(accelerationG, -BRAKING_DECELERATION_G),
@@ -47,7 +49,8 @@ export function detectBrakingZones(series, corners, getForwardNoise) {
       ...findCrossings(series, range, getDeceleration, BRAKING_DECELERATION_G),
       peakDecelG: measurePeakG(accelerationG, range, getForwardNoise(range.start)),
     }))
-    .filter(span => isBrakingZone(series, span, getForwardNoise(span.start)));
+    .filter(span => isBrakingZone(series, span, getForwardNoise(span.start)))
+    .filter(span => isShownByGnss(series, span, blocks));
   spans.forEach(span => setFlags(series.flags, span, SERIES_FLAGS.BRAKING));
 
   const zones = spans.map((span, id) => describeZone(series, span, id));
@@ -83,6 +86,21 @@ function isBrakingZone({ flags, speedMps }, span, forwardNoise) {
     speedMps[span.start] > MIN_RIDING_SPEED_MPS &&
     span.peakDecelG < MAX_DECELERATION_G &&
     !isUnobserved
+  );
+}
+
+/** Vibration that aliases to near 0 Hz can pass for braking, but the GNSS speed does not fall. */
+function isShownByGnss({ speedMps }, { start, end }, blocks) {
+  const sources = blocks
+    .slice(
+      Math.max(0, Math.round(start / BINS_PER_BLOCK) - 1),
+      Math.round(end / BINS_PER_BLOCK) + 1,
+    )
+    .map(block => block.source);
+  const gnssLossMps = sources.reduce((sum, source) => sum + Math.max(0, -source.forwardMps2), 0);
+  return (
+    sources.some(source => !source.hasGnss || !source.isForcePlausible) ||
+    gnssLossMps >= MIN_GNSS_LOSS_SHARE * (speedMps[start] - speedMps[end - 1])
   );
 }
 

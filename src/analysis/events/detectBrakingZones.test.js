@@ -15,10 +15,11 @@ const createBraking = (startS, endS) => [
 // prettier-ignore
 const BEND = [[10, 0], [11.5, 30], [13, 32], [16, 0]];
 
-function detect(polylines) {
+function detect(polylines, source = { hasGnss: false }) {
+  const blocks = new Array(31).fill({ forwardNoise: 0, source });
   const { series, heading } = buildAnalysisSeries(polylines);
   const corners = detectCorners(series, heading);
-  return { series, corners, zones: detectBrakingZones(series, corners, () => 0) };
+  return { series, corners, zones: detectBrakingZones(series, corners, blocks) };
 }
 
 test('spans the time above 0.2 g, and flags its samples', () => {
@@ -49,6 +50,12 @@ test.each([
 
   expect(zones).toMatchObject([{ cornerId: 0, trailBraked, overlapS }]);
   expect(corners[0].brakingZoneId).toBe(0);
+});
+
+test('finds no zone where the GNSS speed stays constant', () => {
+  const source = { hasGnss: true, isForcePlausible: true, forwardMps2: 0 };
+
+  expect(detect({ accelerationG: createBraking(5, 7) }, source).zones).toEqual([]);
 });
 
 test('does not link braking that begins after the apex', () => {

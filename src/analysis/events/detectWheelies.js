@@ -4,7 +4,11 @@ import { countFlags, findMaxIndex } from '../math/ranges';
 import { getMean } from '../math/statistics';
 import { dot, projectOnAxes } from '../math/vector';
 import { NO_RIDING_LEAN_MASK, SERIES_FLAGS } from '../seriesFlags';
-import { MIN_WHEELIE_DURATION_MS, WHEELIE_PITCH_DEG } from '../thresholds';
+import {
+  MIN_CALIBRATION_CONFIDENCE,
+  MIN_WHEELIE_DURATION_MS,
+  WHEELIE_PITCH_DEG,
+} from '../thresholds';
 import { findCrossings, getTimeAt, measureDistances } from './eventSpans';
 
 /** A lift raises the pitch by at least this much within `LIFT_SAMPLES`. */
@@ -23,7 +27,6 @@ const LANDING_SHARE = 0.6;
 const MAX_WHEELIE_SAMPLES = 600;
 /** In a turn, any gyroscope error in the large rate about y looks like pitch. */
 const MAX_MEAN_LEAN_DEG = 15;
-const MIN_CONFIDENCE = 0.25;
 /** An edge is the road's when the change of slope explains more than this share of it. */
 const MAX_ROAD_SHARE = 0.5;
 /** Without an accelerometer, an edge must be faster than any change of slope. */
@@ -38,7 +41,7 @@ const MIN_UNVERIFIED_RATE_DEG_PER_S = 8;
 export function detectWheelies(series, attitude, input) {
   const wheelies = [];
   for (const interval of attitude.intervals.filter(
-    ({ confidence }) => confidence > MIN_CONFIDENCE,
+    ({ confidence }) => confidence >= MIN_CALIBRATION_CONFIDENCE,
   )) {
     const context = { series, attitude, input, interval };
     const getPitch = createPitchReader(context);

@@ -6,13 +6,16 @@ import { addScaled, getNorm, scale } from '../math/vector';
 
 const TYPICAL_OFFSET_MS = 500;
 const MAX_OFFSET_BINS = 60;
+/** A change compares the means over this many fix intervals before and after a fix. */
+const SPAN_FIXES = 2;
+const MAX_SPAN_BINS = 12 * BINS_PER_BLOCK;
 const MAX_SAMPLE_COUNT = 60;
 const MIN_TURN_SPEED_MPS = 4;
 const TYPICAL_DEVIATION_MS = 400;
 /** The score that an offset far from the typical one must win by: some shift always fits noise. */
 const MAX_PRIOR_PENALTY = 35;
 /** Turns that score this much settle the offset alone. */
-const DECISIVE_SIGNIFICANCE = 100;
+const DECISIVE_SIGNIFICANCE = 250;
 const MAX_SCANNED_FIX_COUNT = 1200;
 
 /**
@@ -26,15 +29,15 @@ export function estimateGnssOffset({ startT, length, force, rate, fixes }) {
   const turns = [];
   const accelerations = [];
   const stride = Math.ceil(fixes.length / MAX_SCANNED_FIX_COUNT);
-  for (let index = 1; index < fixes.length - 1; index += stride) {
-    const previous = fixes[index - 1];
+  for (let index = SPAN_FIXES; index < fixes.length - SPAN_FIXES; index += stride) {
+    const previous = fixes[index - SPAN_FIXES];
     const fix = fixes[index];
-    const next = fixes[index + 1];
+    const next = fixes[index + SPAN_FIXES];
     const center = Math.round((fix.timestampMs - startT) / INTERVAL_MS);
     const before = Math.round((fix.timestampMs - previous.timestampMs) / INTERVAL_MS);
     const after = Math.round((next.timestampMs - fix.timestampMs) / INTERVAL_MS);
     const isInside = center - before > MAX_OFFSET_BINS && center + after + MAX_OFFSET_BINS < length;
-    if (isInside && before + after <= 6 * BINS_PER_BLOCK) {
+    if (isInside && before + after <= MAX_SPAN_BINS) {
       const speedChange =
         (next.speedMps - fix.speedMps) / after - (fix.speedMps - previous.speedMps) / before;
       const turnChangeDeg =

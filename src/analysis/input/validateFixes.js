@@ -1,5 +1,6 @@
 import { getDistanceM, getHeadingDeg } from '../../geo/geodesy';
 import { mergeRanges } from '../math/ranges';
+import { getMean } from '../math/statistics';
 import { MAX_FIX_ACCURACY_M } from '../thresholds';
 
 const MAX_SPEED_MPS = 125;
@@ -10,6 +11,7 @@ const MAX_STRAY_RUN_LENGTH = 4;
 const MAX_FIRST_FIX_LEAD_MS = 10000;
 const POSITION_TOLERANCE_M = 30;
 const SPEED_OUTLIER_MPS = 3;
+const MAX_STEADY_SPEED_RANGE_MPS = 25;
 
 /**
  * @typedef {object} Fix
@@ -132,17 +134,25 @@ function isSpeedWrong(fixes, index, chordSpeedMps) {
     return true;
   }
   if (speedMps === 0) {
-    const first = window[0];
-    const last = window[window.length - 1];
-    const windowSpeedMps =
-      (1000 * getDistanceM(first, last)) / (last.timestampMs - first.timestampMs);
-    return Math.min(chordSpeedMps, windowSpeedMps) > SPEED_OUTLIER_MPS;
+    return chordSpeedMps > SPEED_OUTLIER_MPS && isSteadyTravel(window);
   }
   const agreeing = window.filter(fix => Math.abs(fix.speedMps - speedMps) < SPEED_OUTLIER_MPS);
   const isExtreme = [-1, 1].some(sign =>
     window.every(fix => agreeing.includes(fix) || !(sign * (fix.speedMps - speedMps) > 0)),
   );
   return isExtreme && agreeing.length < 3 && Math.abs(speedMps - chordSpeedMps) > SPEED_OUTLIER_MPS;
+}
+
+/** Travel goes one way at a speed that changes gradually; the fixes of a parked phone scatter. */
+function isSteadyTravel(window) {
+  const getSpeedMps = (from, to) =>
+    (1000 * getDistanceM(from, to)) / (to.timestampMs - from.timestampMs);
+  const speeds = window.slice(1).map((fix, index) => getSpeedMps(window[index], fix));
+  const chordSpeedMps = getSpeedMps(window[0], window[window.length - 1]);
+  return (
+    chordSpeedMps > Math.max(SPEED_OUTLIER_MPS, getMean(speeds) / 2) &&
+    Math.max(...speeds) - Math.min(...speeds) < MAX_STEADY_SPEED_RANGE_MPS
+  );
 }
 
 /** The adjacent fix in `direction`, or the fix itself at an end or beside a gap. */

@@ -84,7 +84,16 @@ export function createKalmanSmoother(state, variances, outputCount, model) {
     return corrections;
   }
 
-  return { predict, update, smooth };
+  /** Makes one state independent of the others. `smooth` must not run across this. */
+  function resetState(index, variance) {
+    subtractUpdates(covariance, updates, zeros);
+    updates = [];
+    covariance[index].fill(0);
+    covariance.forEach(row => row.fill(0, index, index + 1));
+    covariance[index][index] = variance;
+  }
+
+  return { predict, update, smooth, resetState };
 }
 
 /** P ← P − Σ weight·c·cᵀ, for up to three updates in one pass over the matrix. */

@@ -4,8 +4,8 @@ import { addRow, createMoments, solveRegression, subtractMoments } from '../math
 import { combineEstimates } from '../math/statistics';
 import { addScaled, createAxes, cross, dot, getNorm, normalize } from '../math/vector';
 
-/** Moments are stored at every this many blocks, so a fit's range is rounded inwards to that. */
-export const FIT_STRIDE = 5;
+/** Moments are stored at every this many blocks, so a fit's range is rounded inwards, if it can be. */
+const FIT_STRIDE = 5;
 
 const FORCE_RIDGES = [1e-6, 1, 0.05];
 const RATE_RIDGES = [0.5, 0.005, 0.002, 0.002];
@@ -63,7 +63,7 @@ export function createMountFitter(ridingBlocks) {
   return (start, end) => {
     const lastIndex =
       end < ridingBlocks.length ? Math.floor(end / FIT_STRIDE) : snapshots.length - 1;
-    const first = snapshots[Math.min(lastIndex, Math.ceil(start / FIT_STRIDE))];
+    const first = snapshots[Math.max(0, Math.min(lastIndex - 1, Math.ceil(start / FIT_STRIDE)))];
     const last = snapshots[lastIndex];
     return fitMount(
       subtractMoments(last.force, first.force),

@@ -17,7 +17,7 @@ const MAX_DEAD_RECKONING_SAMPLES = 600;
 const HIGH_FORWARD_NOISE = 0.2 ** 2;
 
 /** Roll-rate noise, in (rad/s)²·s, above which the lean is better with a longer filter. */
-const HIGH_ROLL_NOISE = 0.022 ** 2;
+const HIGH_ROLL_NOISE = 0.03 ** 2;
 const HIGH_ROLL_NOISE_RADIUS = 4;
 
 /** @returns {object[]} The sample ranges of more than 5 s without a valid fix. */
@@ -79,7 +79,9 @@ function smoothRoll({ roll, blocks }) {
 }
 
 function getMedianNoise(blocks, name) {
-  const moving = blocks.filter(block => block.source.speedMps > MIN_RIDING_SPEED_MPS);
+  const moving = blocks.filter(
+    block => block.isMeasured && block.source.speedMps > MIN_RIDING_SPEED_MPS,
+  );
   const densities = moving.map(block => block[name]);
   return getQuantile(densities, 0.5);
 }
