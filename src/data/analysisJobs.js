@@ -48,8 +48,8 @@ async function saveWithChanges(rideStore, ride, analysis, changes) {
   try {
     await rideStore.saveAnalysis(ride.id, analysis);
   } catch (error) {
-    const { analysisRevision } = await rideStore.getRide(ride.id);
-    if (analysisRevision === ride.analysisRevision) {
+    const storedRide = await rideStore.getRide(ride.id);
+    if (storedRide?.analysisRevision === ride.analysisRevision) {
       const { firmMount, crop, state } = ride;
       await rideStore.updateRide(ride.id, { firmMount, crop, state });
     }

@@ -70,7 +70,7 @@ function SegmentMap({ segments }) {
 
   function handlePress(position, viewport) {
     const [nearest] = sortByDistance(segments, position);
-    setSelectedId(nearest && isUnderFinger(nearest, position, viewport) ? nearest.id : null);
+    setSelectedId(nearest && isWithinTouchTarget(nearest, position, viewport) ? nearest.id : null);
     setFocus(position);
   }
 
@@ -107,7 +107,7 @@ function SegmentMap({ segments }) {
   );
 }
 
-function isUnderFinger(segment, position, viewport) {
+function isWithinTouchTarget(segment, position, viewport) {
   const projectPosition = createProjection(viewport);
   const marker = projectPosition(getSegmentPosition(segment));
   const touch = projectPosition(position);

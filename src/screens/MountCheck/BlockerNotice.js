@@ -19,9 +19,9 @@ export function BlockerNotice({ blocker, onChange }) {
   const size = useFormatter().formatBytes(MIN_FREE_BYTES_TO_START).text;
   const requestPermission = PERMISSION_REQUESTS[blocker];
 
-  const warn = error => console.warn(`Could not resolve ${blocker}`, error);
-  const handleAllow = () => requestPermission(permissions).then(onChange, warn);
-  const handleOpenSettings = () => permissions.openSettings().catch(warn);
+  const logFailure = error => console.warn(`Could not resolve ${blocker}`, error);
+  const handleAllow = () => requestPermission(permissions).then(onChange, logFailure);
+  const handleOpenSettings = () => permissions.openSettings().catch(logFailure);
 
   // Both buttons: iOS lists a permission in its settings only after the app has asked for it.
   return (

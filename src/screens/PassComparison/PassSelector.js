@@ -3,18 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { useFormatter } from '../../data/settings';
 import { useTheme } from '../../theme/ThemeProvider';
-import { formatPassDate } from '../SegmentDetail/passDisplay';
-import { getRideName } from '../SegmentList/describeSegment';
+import { PassLabel } from '../SegmentDetail/PassLabel';
 
 /** Shows the pass on one side of the comparison, and opens the picker for it. */
 export function PassSelector({ letter, pass, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const formatter = useFormatter();
-  const rideName = getRideName(pass.rideName);
-  const date = formatPassDate(pass, formatter);
 
   return (
     <Card accessibilityHint={t('segments.comparison.change')} onPress={onPress} style={styles.card}>
@@ -24,12 +19,7 @@ export function PassSelector({ letter, pass, onPress }) {
         </AppText>
         <ChevronDown size={18} color={colors.secondaryText} />
       </View>
-      <AppText variant="strongBody" numberOfLines={1}>
-        {rideName}
-      </AppText>
-      <AppText variant="label" tone="secondaryText">
-        {date}
-      </AppText>
+      <PassLabel pass={pass} />
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { spacing } from '../../theme/dimensions';
 import { getRideName } from '../SegmentList/describeSegment';
 import { PassValues } from '../SegmentList/PassValues';
 import { formatPassDate } from './passDisplay';
+import { PassLabel } from './PassLabel';
 
 function listTags(pass, { bestLeanPass, bestApexPass }) {
   return [
@@ -35,12 +36,7 @@ export function PassRow({ pass, bests, onOpen, onOpenOptions }) {
         style={styles.summary}
       >
         <View style={styles.text}>
-          <AppText variant="strongBody" numberOfLines={1}>
-            {rideName}
-          </AppText>
-          <AppText variant="label" tone="secondaryText">
-            {date}
-          </AppText>
+          <PassLabel pass={pass} />
           <View style={styles.tags}>
             {listTags(pass, bests).map(({ key, tone }) => (
               <AppText key={key} variant="strongLabel" tone={tone}>

@@ -1,0 +1,19 @@
+import { AppText } from '../../components/AppText';
+import { useFormatter } from '../../data/settings';
+import { getRideName } from '../SegmentList/describeSegment';
+import { formatPassDate } from './passDisplay';
+
+/** The name of a pass's ride, above the date of the pass. */
+export function PassLabel({ pass }) {
+  const formatter = useFormatter();
+  return (
+    <>
+      <AppText variant="strongBody" numberOfLines={1}>
+        {getRideName(pass.rideName)}
+      </AppText>
+      <AppText variant="label" tone="secondaryText">
+        {formatPassDate(pass, formatter)}
+      </AppText>
+    </>
+  );
+}
