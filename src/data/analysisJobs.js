@@ -42,21 +42,6 @@ function createYieldControl(clock) {
   };
 }
 
-async function saveWithChanges(rideStore, ride, analysis, changes) {
-  // If the app dies before the save, this state has the ride analysed again at the next launch.
-  await rideStore.updateRide(ride.id, { ...changes, state: 'processing' });
-  try {
-    await rideStore.saveAnalysis(ride.id, analysis);
-  } catch (error) {
-    const storedRide = await rideStore.getRide(ride.id);
-    if (storedRide?.analysisRevision === ride.analysisRevision) {
-      const { firmMount, crop, state } = ride;
-      await rideStore.updateRide(ride.id, { firmMount, crop, state });
-    }
-    throw error;
-  }
-}
-
 async function runAnalysis({ rideStore, clock }, rideId, changes, onProgress) {
   // Read when the job's turn comes, so that it uses the changes of the jobs before it.
   const ride = await rideStore.getRide(rideId);
@@ -64,11 +49,7 @@ async function runAnalysis({ rideStore, clock }, rideId, changes, onProgress) {
   const { firmMount, crop } = { ...ride, ...changes };
   const options = { firmMount, crop, onProgress, yieldControl: createYieldControl(clock) };
   const analysis = await analyzeRecording(recording, options);
-  if (changes) {
-    await saveWithChanges(rideStore, ride, analysis, changes);
-  } else {
-    await rideStore.saveAnalysis(rideId, analysis);
-  }
+  await rideStore.saveAnalysis(rideId, analysis, changes);
 }
 
 /**
