@@ -137,7 +137,6 @@ export function createFakeFileSystem() {
     writeBytes,
     appendBytes,
     writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
-    appendText: (path, text) => appendBytes(path, new TextEncoder().encode(text)),
     readText: async path =>
       new TextDecoder('utf-8', { ignoreBOM: true }).decode(getContent(getFile(path))),
 
@@ -165,11 +164,6 @@ export function createFakeFileSystem() {
     async move(from, to) {
       addNode(to, getNode(from));
       detachNode(from);
-    },
-
-    async copy(from, to) {
-      const content = getContent(getFile(from));
-      appendToFile(addNode(to, createFileNode()), to, content);
     },
 
     async remove(path) {

@@ -1,5 +1,5 @@
-const CONTENT_WRITES = ['writeBytes', 'appendBytes', 'writeText', 'appendText'];
-const ATOMIC_FILE_WRITES = ['makeDirectory', 'move', 'copy', 'remove'];
+const CONTENT_WRITES = ['writeBytes', 'appendBytes', 'writeText'];
+const ATOMIC_FILE_WRITES = ['makeDirectory', 'move', 'remove'];
 const KEY_VALUE_WRITES = ['setItem', 'setMany', 'removeItem', 'removeMany'];
 
 /**

@@ -81,11 +81,9 @@ export async function createPersistentFileSystem() {
   return {
     ...memory,
     appendBytes,
-    appendText: (path, text) => appendBytes(path, new TextEncoder().encode(text)),
     writeBytes: (path, bytes) => mirrorTrees([path], memory.writeBytes(path, bytes)),
     writeText: (path, text) => mirrorTrees([path], memory.writeText(path, text)),
     move: (from, to) => mirrorTrees([from, to], memory.move(from, to)),
-    copy: (from, to) => mirrorTrees([to], memory.copy(from, to)),
     remove: path => mirrorTrees([path], memory.remove(path)),
     async makeDirectory(path) {
       await memory.makeDirectory(path);

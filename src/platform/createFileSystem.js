@@ -1,7 +1,7 @@
+/* global TextEncoder */
 import {
   appendFile,
   CachesDirectoryPath,
-  copyFile,
   DocumentDirectoryPath,
   exists,
   getFSInfo,
@@ -29,12 +29,16 @@ async function readBytes(path, position, length) {
   return toByteArray(await read(path, readableLength, position, 'base64'));
 }
 
+function writeBytes(path, bytes) {
+  return writeFile(path, fromByteArray(bytes), 'base64');
+}
+
 /** iOS rejects an existing destination and Android overwrites it. This rejects on both. */
-async function transferFile(transfer, from, to) {
+async function move(from, to) {
   if (await exists(to)) {
     throw new Error(`EEXIST: destination ${to} already exists`);
   }
-  await transfer(from, to);
+  await moveFile(from, to);
 }
 
 async function listDirectory(path) {
@@ -60,13 +64,12 @@ export function createFileSystem() {
     exists,
     getSize,
     readBytes,
-    writeBytes: (path, bytes) => writeFile(path, fromByteArray(bytes), 'base64'),
+    writeBytes,
     appendBytes: (path, bytes) => appendFile(path, fromByteArray(bytes), 'base64'),
     readText: path => readFile(path, 'utf8'),
-    writeText: (path, text) => writeFile(path, text, 'utf8'),
-    appendText: (path, text) => appendFile(path, text, 'utf8'),
-    move: (from, to) => transferFile(moveFile, from, to),
-    copy: (from, to) => transferFile(copyFile, from, to),
+    // Hermes encodes natively; the library's own UTF-8 encoder is JavaScript.
+    writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
+    move,
     remove: unlink,
     getFreeBytes: async () => (await getFSInfo()).freeSpace,
   };

@@ -32,17 +32,16 @@ describe.each(['ios', 'android'])('on %s', platform => {
   });
 
   test('stores text as UTF-8', async () => {
-    await fileSystem.writeText(PATH, 'Großglockner ');
-    await fileSystem.appendText(PATH, '峠 🏍');
+    await fileSystem.writeText(PATH, 'Großglockner 峠 🏍');
 
     expect(await fileSystem.readText(PATH)).toBe('Großglockner 峠 🏍');
   });
 
-  test.each(['move', 'copy'])('refuses to %s onto an existing file', async methodName => {
+  test('refuses to move onto an existing file', async () => {
     await fileSystem.writeText(PATH, 'new');
     await fileSystem.writeText(OTHER_PATH, 'old');
 
-    await expect(fileSystem[methodName](PATH, OTHER_PATH)).rejects.toThrow('EEXIST');
+    await expect(fileSystem.move(PATH, OTHER_PATH)).rejects.toThrow('EEXIST');
     expect(await fileSystem.readText(OTHER_PATH)).toBe('old');
   });
 

@@ -57,10 +57,5 @@ export function createFakeNativeFs(platform) {
       await removeDestinationOnAndroid(to);
       await disk.move(from, to);
     },
-
-    async copyFile(from, to) {
-      await removeDestinationOnAndroid(to);
-      await disk.copy(from, to);
-    },
   };
 }
