@@ -118,11 +118,13 @@ async function runPipeline(unalignedInput, recorderGaps, firmMount, reportProgre
   };
 }
 
-/** Moves the fixes onto the motion clock, and adds the one-second `blocks`. */
+/** Moves the fixes onto the motion clock in place, and adds the one-second `blocks`. */
 function alignGnss(input) {
   const offsetMs = estimateGnssOffset(input);
-  const fixes = input.fixes.map(fix => ({ ...fix, timestampMs: fix.timestampMs - offsetMs }));
-  return { ...input, fixes, blocks: buildBlocks({ ...input, fixes }) };
+  for (const fix of input.fixes) {
+    fix.timestampMs -= offsetMs;
+  }
+  return { ...input, blocks: buildBlocks(input) };
 }
 
 function summarizeCalibration(intervals, moves, length) {

@@ -1,10 +1,8 @@
 import { getLocalOffset } from '../geo/geodesy';
-import { findMaxIndex, findRanges } from './math/ranges';
+import { findMaxIndex, findUnflaggedRanges } from './math/ranges';
 import { NO_RIDING_LEAN_MASK, SERIES_FLAGS } from './seriesFlags';
 
-const { GPS_GAP } = SERIES_FLAGS;
-
-const CANDIDATES_PER_POINT = 1.5;
+const CANDIDATES_PER_POINT = 1.25;
 /** Exchange rate between the two errors that simplification minimises. */
 const METERS_PER_LEAN_DEGREE = 0.5;
 
@@ -16,8 +14,7 @@ const METERS_PER_LEAN_DEGREE = 0.5;
  *   with at most `maxPointCount` points in all.
  */
 export function buildTrack(series, maxPointCount) {
-  const { flags } = series;
-  const ranges = findRanges(series.length, index => !(flags[index] & GPS_GAP))
+  const ranges = findUnflaggedRanges(series.flags, SERIES_FLAGS.GPS_GAP)
     .filter(range => range.end - range.start > 1)
     .sort((first, second) => second.end - second.start - (first.end - first.start))
     .slice(0, Math.max(1, Math.floor(maxPointCount / 4)))

@@ -7,10 +7,10 @@ import { applyBalanceModel } from './applyBalanceModel';
 import { prepareGnss } from './prepareGnss';
 import { referToChassis } from './referToChassis';
 import { rotateToBikeFrame } from './rotateToBikeFrame';
-import { estimateConstants, estimateTrack } from './runFilter';
+import { createTrack, estimateConstants, estimateTrack, sliceTrack } from './runFilter';
 import { HEIGHT, MOUNT_PITCH, SPEED_LAG, SQUAT } from './stateLayout';
 
-const EXCERPT_BLOCKS = 180;
+const EXCERPT_BLOCKS = 150;
 const MAX_MOUNT_PITCH_RAD = 0.3;
 
 /**
@@ -24,13 +24,8 @@ const MAX_MOUNT_PITCH_RAD = 0.3;
 export async function estimateAttitude(input, mountIntervals, reportProgress) {
   const { length } = input;
   const gnss = prepareGnss(input);
-  const attitude = {
-    roll: new Float32Array(length),
-    pitch: new Float32Array(length),
-    heading: new Float32Array(length),
-    speed: new Float32Array(length),
-    intervals: [],
-  };
+  const wholeTrack = createTrack(length);
+  const intervals = [];
   for (const interval of mountIntervals) {
     const { start, end } = interval;
     const excerpt = rotateToBikeFrame(input, selectExcerpt(input.blocks, interval), interval);
@@ -40,15 +35,14 @@ export async function estimateAttitude(input, mountIntervals, reportProgress) {
 
     const motion = rotateToBikeFrame(input, interval, { axes, rateBias: interval.rateBias });
     applyBalanceModel(motion);
-    const track = await estimateTrack(motion, gnss, constants, fraction =>
+    const track = sliceTrack(wholeTrack, interval);
+    const previousHeading = track.heading[0];
+    await estimateTrack(motion, gnss, constants, track, fraction =>
       reportProgress((start + fraction * (end - start)) / length),
     );
     referToChassis(track, motion, constants[HEIGHT]);
-
-    for (const name of ['roll', 'pitch', 'heading', 'speed']) {
-      attitude[name].set(track[name].subarray(0, end - start), start);
-    }
-    attitude.intervals.push({
+    continueHeading(track.heading, previousHeading);
+    intervals.push({
       ...interval,
       axes,
       squat: constants[SQUAT],
@@ -56,11 +50,16 @@ export async function estimateAttitude(input, mountIntervals, reportProgress) {
       blocks: motion.blocks,
     });
   }
-  const blocks = attitude.intervals.flatMap(interval => interval.blocks);
+  const blocks = intervals.flatMap(interval => interval.blocks);
   const disturbedRanges = findRanges(blocks.length, index => blocks[index].isDisturbed).map(
     range => ({ start: range.start * BINS_PER_BLOCK, end: range.end * BINS_PER_BLOCK }),
   );
-  return { ...attitude, blocks, disturbedRanges };
+  return {
+    ...sliceTrack(wholeTrack, { start: 0, end: length - 1 }),
+    intervals,
+    blocks,
+    disturbedRanges,
+  };
 }
 
 /** The bins of the part of `interval` with the most leaning, which shows the constants best. */
@@ -84,6 +83,14 @@ function selectExcerpt(blocks, interval) {
     start: (firstBlock + center - radius) * BINS_PER_BLOCK,
     end: (firstBlock + center + radius) * BINS_PER_BLOCK,
   };
+}
+
+/** Adds whole turns to `heading`, so that it continues from the previous interval's last value. */
+function continueHeading(heading, previousHeading) {
+  const offset = 2 * Math.PI * Math.round((previousHeading - heading[0]) / (2 * Math.PI));
+  if (offset !== 0) {
+    heading.set(heading.map(value => value + offset));
+  }
 }
 
 /** Lowers the forward axis by `pitchRad`, onto the direction of travel. */

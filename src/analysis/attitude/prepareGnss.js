@@ -12,29 +12,31 @@ const NOISE_QUANTILE = 0.25;
 const NOISE_QUANTILE_DEVIATIONS = 0.319 * Math.sqrt(20);
 
 /**
- * Assigns each aligned fix to its nearest sample, and measures the receiver's velocity noise.
+ * Measures the receiver's velocity noise, and assigns each aligned fix to its nearest sample.
  *
- * @returns {{fixes: object[], noise: {speedMps: number, crossTrackMps: number}}}
+ * @returns {object} `noise` (`speedMps`, `crossTrackMps`), each fix's index in `samples`, and
+ *   `readFix(index)`, which gives a fix with its `delayS` after that sample and its `forwardMps2`.
  */
 export function prepareGnss({ startT, fixes }) {
+  const getPosition = fix => (fix.timestampMs - startT) / INTERVAL_MS;
+  const samples = fixes.map(fix => Math.round(getPosition(fix)));
   return {
-    fixes: fixes.map((fix, index) => {
-      const position = (fix.timestampMs - startT) / INTERVAL_MS;
-      const sample = Math.round(position);
+    samples,
+    readFix(index) {
+      const fix = fixes[index];
       const previous = fixes[index - 1] ?? fix;
       const next = fixes[index + 1] ?? fix;
       const spanMs = next.timestampMs - previous.timestampMs;
       const hasNeighbors = spanMs > 0 && spanMs < MIN_GPS_GAP_MS;
       return {
-        sample,
-        delayS: (position - sample) * INTERVAL_S,
+        delayS: (getPosition(fix) - samples[index]) * INTERVAL_S,
         speedMps: fix.speedMps,
         headingDeg: fix.headingDeg,
         forwardMps2: hasNeighbors ? (1000 * (next.speedMps - previous.speedMps)) / spanMs : 0,
         isSpeedDerived: fix.isSpeedDerived,
         isHeadingDerived: fix.isHeadingDerived,
       };
-    }),
+    },
     noise: {
       speedMps: measureNoise(fixes, (from, to) => to.speedMps - from.speedMps),
       crossTrackMps: measureNoise(
@@ -51,8 +53,10 @@ function measureNoise(fixes, getChange) {
   const magnitudes = [];
   for (let index = 3; index < fixes.length; index += stride) {
     const { speedMps } = fixes[index - 1];
-    const getStep = last => getChange(fixes[last - 1], fixes[last], speedMps);
-    const difference = getStep(index) - 2 * getStep(index - 1) + getStep(index - 2);
+    const difference =
+      getChange(fixes[index - 1], fixes[index], speedMps) -
+      2 * getChange(fixes[index - 2], fixes[index - 1], speedMps) +
+      getChange(fixes[index - 3], fixes[index - 2], speedMps);
     if (speedMps > MIN_RIDING_SPEED_MPS && Number.isFinite(difference)) {
       magnitudes.push(Math.abs(difference) / NOISE_QUANTILE_DEVIATIONS);
     }

@@ -65,13 +65,7 @@ function isCorner({ flags }, heading, span) {
 
 /** The change of heading towards the side of the lean. */
 function getTurnDeg(heading, { start, end, sign }) {
-  let turnDeg = 0;
-  // Summing wrapped steps tolerates the new origin that the heading gets with each mount interval.
-  for (let index = start; index < end - 1; index += 10) {
-    const next = Math.min(index + 10, end - 1);
-    turnDeg += wrapDegrees((heading[index] - heading[next]) * DEGREES_PER_RADIAN);
-  }
-  return sign * turnDeg;
+  return sign * (heading[start] - heading[end - 1]) * DEGREES_PER_RADIAN;
 }
 
 function describeCorner(series, heading, span, previousSpan, id) {

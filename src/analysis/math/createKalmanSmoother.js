@@ -61,10 +61,10 @@ export function createKalmanSmoother(state, variances, outputCount, model) {
   /**
    * Runs backwards over the pending steps and releases the first `stepCount` of them.
    *
-   * @returns {number[][]} Per released step, what to add to the state predicted for its end.
+   * @returns {Float64Array} Per released step, `outputCount` corrections to its predicted state.
    */
   function smooth(stepCount) {
-    const corrections = new Array(stepCount);
+    const corrections = new Float64Array(stepCount * outputCount);
     const adjoint = zeros.slice();
     for (let index = steps.length - 1; index >= 0; index--) {
       const step = steps[index];
@@ -75,8 +75,8 @@ export function createKalmanSmoother(state, variances, outputCount, model) {
           adjoint[jacobian[entry]] += jacobian[entry + 1] * factor;
         }
       }
-      if (index < stepCount) {
-        corrections[index] = step.outputRows.map(row => multiplyRows(row, adjoint));
+      for (let row = 0; row < outputCount && index < stepCount; row++) {
+        corrections[index * outputCount + row] = multiplyRows(step.outputRows[row], adjoint);
       }
       model.transformAdjoint(step.transition, adjoint);
     }

@@ -35,7 +35,10 @@ test('smooths a constant-velocity model to the least-squares line', () => {
     smoother.update([0, 1], measurement - prediction, 4);
     return prediction;
   });
-  const smoothed = smoother.smooth(4).map(([correction], index) => predictions[index] + correction);
+  const smoothed = Array.from(
+    smoother.smooth(4),
+    (correction, index) => predictions[index] + correction,
+  );
 
   expect(smoothed).toEqual([0.9, 2.3, 3.7, 5.1].map(value => expect.closeTo(value, 3)));
 });

@@ -31,6 +31,22 @@ export function findRangesBelow(values, limit) {
   return ranges;
 }
 
+/** @returns {Range[]} The maximal runs of `flags` without any bit of `mask`. */
+export function findUnflaggedRanges(flags, mask) {
+  const { length } = flags;
+  const ranges = [];
+  for (let index = 0; index < length; index++) {
+    const start = index;
+    while (index < length && !(flags[index] & mask)) {
+      index++;
+    }
+    if (index > start) {
+      ranges.push({ start, end: index });
+    }
+  }
+  return ranges;
+}
+
 /** The union of `ranges`, sorted and without overlaps. */
 export function uniteRanges(ranges) {
   return mergeRanges(

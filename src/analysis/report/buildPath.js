@@ -26,45 +26,61 @@ export function buildPath({ startT, length, fixes }, { speed, heading, intervals
   const positions = fixes.map(fix => (fix.timestampMs - lagMs - startT) / INTERVAL_MS);
   const { eastM, northM, distanceM } = deadReckon(speed, heading, flags, positions);
 
-  // `drift` is the way from the dead-reckoned path to the fixes, in metres from the first fix.
-  const anchors = [];
-  let fixEastM = 0;
-  let fixNorthM = 0;
-  fixes.forEach((fix, index) => {
-    const step = getLocalOffset(fixes[Math.max(0, index - 1)], fix);
-    fixEastM += step.eastM;
-    fixNorthM += step.northM;
-    const position = positions[index];
-    const driftEastM = fixEastM - interpolateAt(eastM, position);
-    const driftNorthM = fixNorthM - interpolateAt(northM, position);
-    anchors.push({ fix, position, fixEastM, fixNorthM, driftEastM, driftNorthM });
-  });
-  smoothDrift(anchors);
-  smoothDrift([...anchors].reverse());
+  const offsets = measureOffsets(fixes, positions, eastM, northM);
 
-  const lat = new Float64Array(length);
-  const lon = new Float64Array(length);
+  // Degrees replace the dead-reckoned metres in place, which saves two arrays.
+  const lat = northM;
+  const lon = eastM;
   let sample = 0;
-  anchors.forEach((from, index) => {
-    const to = anchors[index + 1] ?? { ...from, position: Infinity };
-    const span = to.position - from.position;
-    const eastSlope = (to.driftEastM - from.driftEastM) / span;
-    const northSlope = (to.driftNorthM - from.driftNorthM) / span;
-    const eastOriginM = from.driftEastM - from.fixEastM;
-    const northOriginM = from.driftNorthM - from.fixNorthM;
-    const lonPerMeter = 1 / getMetersPerLongitudeDegree(from.fix.lat);
-    const { lat: originLat, lon: originLon } = from.fix;
-    const end = Math.min(length, to.position);
+  fixes.forEach(({ lat: originLat, lon: originLon }, index) => {
+    const position = positions[index];
+    const nextPosition = positions[index + 1] ?? Infinity;
+    const next = Math.min(index + 1, fixes.length - 1);
+    const eastSlope =
+      (offsets.driftEastM[next] - offsets.driftEastM[index]) / (nextPosition - position);
+    const northSlope =
+      (offsets.driftNorthM[next] - offsets.driftNorthM[index]) / (nextPosition - position);
+    const eastOriginM = offsets.driftEastM[index] - offsets.fixEastM[index];
+    const northOriginM = offsets.driftNorthM[index] - offsets.fixNorthM[index];
+    const lonPerMeter = 1 / getMetersPerLongitudeDegree(originLat);
+    const end = Math.min(length, nextPosition);
     for (; sample < end; sample++) {
-      const elapsed = sample > from.position ? sample - from.position : 0;
-      const offsetNorthM = northM[sample] + northOriginM + northSlope * elapsed;
+      const elapsed = sample > position ? sample - position : 0;
       const longitude =
         originLon + (eastM[sample] + eastOriginM + eastSlope * elapsed) * lonPerMeter;
-      lat[sample] = originLat + offsetNorthM * LATITUDE_PER_METER;
+      lat[sample] =
+        originLat + (northM[sample] + northOriginM + northSlope * elapsed) * LATITUDE_PER_METER;
       lon[sample] = longitude >= 180 || longitude < -180 ? wrapDegrees(longitude) : longitude;
     }
   });
   return { lat, lon, distanceM };
+}
+
+/** Per fix, its offset from the first fix, and the smoothed drift from the path to the fixes. */
+function measureOffsets(fixes, positions, eastM, northM) {
+  const fixEastM = new Float64Array(fixes.length);
+  const fixNorthM = new Float64Array(fixes.length);
+  for (let index = 1; index < fixes.length; index++) {
+    const step = getLocalOffset(fixes[index - 1], fixes[index]);
+    fixEastM[index] = fixEastM[index - 1] + step.eastM;
+    fixNorthM[index] = fixNorthM[index - 1] + step.northM;
+  }
+  // The weight of the previous fix in an exponential smoother, which forgets across a gap.
+  const timeConstant = FIX_SMOOTHING_S / INTERVAL_S;
+  const weights = positions.map((position, index) =>
+    Math.exp((positions[index - 1] - position) / timeConstant),
+  );
+  const getDrift = (fixM, pathM) =>
+    smoothBothWays(
+      fixM.map((value, index) => value - interpolateAt(pathM, positions[index])),
+      weights,
+    );
+  return {
+    fixEastM,
+    fixNorthM,
+    driftEastM: getDrift(fixEastM, eastM),
+    driftNorthM: getDrift(fixNorthM, northM),
+  };
 }
 
 /** Integrates the velocity. Nothing is added in a gap before the first fix or after the last. */
@@ -80,15 +96,16 @@ function deadReckon(speed, heading, flags, fixPositions) {
   let distance = 0;
   const stepS = INTERVAL_S;
   for (let index = 1; index < length; index++) {
-    const speedMps = (speed[index - 1] + speed[index]) / 2;
+    const speedMps = speed[index];
     const gapFlags = flags[index] & BOTH_GAPS;
     const isUnbounded = gapFlags & GPS_GAP && (index < firstPosition || index > lastPosition);
     if (speedMps > MIN_MOVING_SPEED_MPS && !isUnbounded) {
       const stepM = speedMps * stepS;
       distance += stepM;
       if (gapFlags !== BOTH_GAPS) {
-        east -= stepM * Math.sin(heading[index]);
-        north += stepM * Math.cos(heading[index]);
+        const direction = heading[index];
+        east -= stepM * Math.sin(direction);
+        north += stepM * Math.cos(direction);
       }
     }
     eastM[index] = east;
@@ -98,14 +115,13 @@ function deadReckon(speed, heading, flags, fixPositions) {
   return { eastM, northM, distanceM };
 }
 
-/** One direction of an exponential smoother, which forgets across a gap. */
-function smoothDrift(anchors) {
-  for (let index = 1; index < anchors.length; index++) {
-    const previous = anchors[index - 1];
-    const anchor = anchors[index];
-    const elapsedS = Math.abs(anchor.position - previous.position) * INTERVAL_S;
-    const weight = Math.exp(-elapsedS / FIX_SMOOTHING_S);
-    anchor.driftEastM += weight * (previous.driftEastM - anchor.driftEastM);
-    anchor.driftNorthM += weight * (previous.driftNorthM - anchor.driftNorthM);
+function smoothBothWays(values, weights) {
+  const last = values.length - 1;
+  for (let index = 1; index <= last; index++) {
+    values[index] += weights[index] * (values[index - 1] - values[index]);
   }
+  for (let index = last; index > 0; index--) {
+    values[index - 1] += weights[index] * (values[index] - values[index - 1]);
+  }
+  return values;
 }
