@@ -12,8 +12,9 @@ async function runStatement(databaseUrl, statement) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
-  await client.connect();
   try {
+    // Inside the try: after a missing password the socket stays open and keeps the process alive.
+    await client.connect();
     await client.query(statement);
   } finally {
     await client.end();

@@ -1,6 +1,6 @@
 import { TEST_LOGINS } from './testLogins';
 
-const HANDLE_TAKEN_STATUS = 409;
+const CONFLICT_STATUS = 409;
 
 /** Resolves to the response body, or to null for a 409. */
 async function postJson(url, body, token) {
@@ -13,7 +13,7 @@ async function postJson(url, body, token) {
     body: JSON.stringify(body),
   });
   const result = await response.json();
-  if (response.status === HANDLE_TAKEN_STATUS) {
+  if (response.status === CONFLICT_STATUS) {
     return null;
   }
   if (!response.ok) {

@@ -21,7 +21,7 @@ export async function buildServer(outputDirectory, signal) {
     throw new Error(
       error.code === 'ENOENT'
         ? 'Go is not installed, or `go` is not on PATH. Get it from https://go.dev/dl/.'
-        : `It does not build. If packages are missing, run \`go -C server mod download\`.\n${error.stderr}`,
+        : `The build failed. If packages are missing, run \`go -C server mod download\`.\n${error.stderr}`,
     );
   }
   return executablePath;
@@ -65,6 +65,6 @@ export async function runServer(executablePath, { environment, signal, onListeni
     );
   }
   if (exitCode !== 0) {
-    throw new Error(errorOutput.trim() || 'It was ended by another process.');
+    throw new Error(errorOutput.trim() || 'The process was terminated by a signal.');
   }
 }

@@ -24,6 +24,19 @@ const DEVELOPMENT_VALUES = {
 // Browser tests create many accounts from one address.
 const TEMPORARY_VALUES = { ATTEMPTS_PER_ACCOUNT: '1000', ATTEMPTS_PER_ADDRESS: '100000' };
 
+const DATABASE_URL_HELP =
+  'Set DATABASE_URL=postgres://user:password@host:port/tornante_dev, with a user that can create ' +
+  'databases and with special characters in the password percent-encoded.';
+
+// An unencoded "/", "?" or "#" ends the authority early, so part of the password is read as the host.
+function isValidDatabaseUrl(value) {
+  if (!URL.canParse(value)) {
+    return false;
+  }
+  const { pathname, search, hash } = new URL(value);
+  return pathname.length > 1 && !`${pathname}${search}${hash}`.includes('@');
+}
+
 function buildEnvironment(isTemporary) {
   const environment = {
     ...DEVELOPMENT_VALUES,
@@ -34,8 +47,8 @@ function buildEnvironment(isTemporary) {
     // runServer reads the address from an info-level entry.
     LOG_LEVEL: 'info',
   };
-  if (!URL.canParse(environment.DATABASE_URL)) {
-    throw new Error(`DATABASE_URL must be a URL such as ${DEVELOPMENT_VALUES.DATABASE_URL}.`);
+  if (!isValidDatabaseUrl(environment.DATABASE_URL)) {
+    throw new Error(`DATABASE_URL is malformed. ${DATABASE_URL_HELP}`);
   }
   if (isTemporary) {
     const name = `tornante_temporary_${randomBytes(6).toString('hex')}`;
@@ -48,9 +61,13 @@ async function prepareDatabase(databaseUrl) {
   try {
     await createDatabaseIfMissing(databaseUrl);
   } catch (error) {
+    const { host } = new URL(databaseUrl);
+    // pg reports a missing password as a failure of the SASL exchange.
+    const reason = error.message.startsWith('SASL') ? 'it needs a password' : error.message;
     throw new Error(
-      `PostgreSQL at ${new URL(databaseUrl).host} cannot be used (${error.message || error.code}). ` +
-        'Start it, or set DATABASE_URL to a server and a user that can create databases.',
+      error.code === 'ECONNREFUSED'
+        ? `PostgreSQL is not running at ${host}. Start it, or set DATABASE_URL to another server.`
+        : `PostgreSQL at ${host} cannot be used (${reason}). ${DATABASE_URL_HELP}`,
     );
   }
 }

@@ -10,7 +10,7 @@ import (
 
 func TestDeletingAnAccountRemovesAllThatItOwns(t *testing.T) {
 	server, mailbox := startWithMail(t)
-	owner, friend, _ := server.CreateFriends()
+	owner, friend, _ := server.CreateOwnerAndFriend()
 	owner.ShareRide(friend)
 	setEmail(owner, "owner@example.com").RequireStatus(200)
 	mailbox.ReceiveMessage()
@@ -36,7 +36,7 @@ func TestDeletingAnAccountRevokesEverySession(t *testing.T) {
 }
 
 func TestDeletingARecipientKeepsTheOwnersShare(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	rideID := owner.ShareRide(friend)
 
 	friend.Delete("/account").RequireStatus(204)

@@ -15,8 +15,8 @@ import (
 const (
 	maxSearchResultCount = 20
 	maxSearchLength      = 100
-	// aboveHandleCharacters sorts after every character that a handle can hold.
-	aboveHandleCharacters = "~"
+	// prefixUpperBound sorts after every character that a handle can hold.
+	prefixUpperBound = "~"
 )
 
 func (h *Handler) searchUsers(c *fiber.Ctx) error {
@@ -33,7 +33,7 @@ func (h *Handler) searchUsers(c *fiber.Ctx) error {
 	if !strings.ContainsFunc(prefix, unicode.IsControl) {
 		// Unlike LIKE, a range has no wildcards and uses the index in a prepared statement.
 		err = h.DB.WithContext(c.UserContext()).Model(&Account{}).
-			Where("handle_key >= ? AND handle_key < ?", prefix, prefix+aboveHandleCharacters).
+			Where("handle_key >= ? AND handle_key < ?", prefix, prefix+prefixUpperBound).
 			Where("id <> ?", session.GetCurrent(c).AccountID).
 			Order("handle_key").Limit(maxSearchResultCount).Find(&users).Error
 	}

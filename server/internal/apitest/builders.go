@@ -43,10 +43,10 @@ func (s *Server) SignIn(handle string) Client {
 	return s.newSessionClient(s.NewClient().SendSignIn(handle, Password).RequireStatus(200))
 }
 
-// CreateFriends creates the accounts "owner" and "friend" and returns their friendship's id too.
-func (s *Server) CreateFriends() (owner, friend Client, friendshipID string) {
+// CreateOwnerAndFriend creates the accounts "owner" and "friend" and returns their friendship's id too.
+func (s *Server) CreateOwnerAndFriend() (owner, friend Client, friendshipID string) {
 	owner, friend = s.CreateRider("owner"), s.CreateRider("friend")
-	return owner, friend, owner.Befriend(friend)
+	return owner, friend, owner.CreateFriendship(friend)
 }
 
 func (s *Server) newSessionClient(response Response) Client {
@@ -75,8 +75,8 @@ func (c Client) AnswerFriendRequest(id, state string) Response {
 	return c.Send(http.MethodPatch, "/friendships/"+id, Object{"state": state})
 }
 
-// Befriend returns the id of a new accepted friendship.
-func (c Client) Befriend(other Client) string {
+// CreateFriendship returns the id of a new accepted friendship.
+func (c Client) CreateFriendship(other Client) string {
 	id := c.CreateFriendRequest(other)
 	other.AnswerFriendRequest(id, "accepted").RequireStatus(200)
 	return id

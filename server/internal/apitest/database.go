@@ -44,8 +44,8 @@ func RunTests(m *testing.M) {
 
 func runWithDatabase(run func()) error {
 	adminURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
-	if err != nil || adminURL.Host == "" {
-		return errors.New("DATABASE_URL must be postgres://user[:password]@host[:port]/database")
+	if err != nil || adminURL.Host == "" || strings.Contains(adminURL.Path, "@") {
+		return errors.New("DATABASE_URL must be postgres://user[:password]@host[:port]/database, with the password percent-encoded")
 	}
 	adminURL.Path = "/postgres"
 	name := createUniqueName()

@@ -24,7 +24,7 @@ func startBehindDatabaseProxy(t *testing.T) (*apitest.Server, *apitest.Proxy) {
 
 func TestDatabaseRestartGives503AndThenRecovery(t *testing.T) {
 	server, proxy := startBehindDatabaseProxy(t)
-	owner, friend, _ := server.CreateFriends()
+	owner, friend, _ := server.CreateOwnerAndFriend()
 
 	proxy.Disconnect()
 	owner.Get("/account").RequireError(503, "unavailable")

@@ -73,9 +73,9 @@ func createScenario(server *apitest.Server) scenario {
 	owner, friend, exFriend := server.CreateRider(createHandle()), server.CreateRider(createHandle()), server.CreateRider(createHandle())
 	created := scenario{
 		clients:      [5]apitest.Client{owner, friend, exFriend, server.CreateRider(createHandle()), server.NewClient()},
-		friendshipID: owner.Befriend(friend),
+		friendshipID: owner.CreateFriendship(friend),
 	}
-	endedFriendshipID := owner.Befriend(exFriend)
+	endedFriendshipID := owner.CreateFriendship(exFriend)
 	created.rideID = owner.ShareRide(friend, exFriend)
 	owner.Delete("/friendships/" + endedFriendshipID).RequireStatus(204)
 	return created

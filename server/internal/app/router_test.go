@@ -102,7 +102,7 @@ func TestUploadWithoutAValidTokenIsRefusedBeforeItsBodyArrives(t *testing.T) {
 func TestLogsHoldNoTokenPasswordHandleOrCoordinate(t *testing.T) {
 	server := apitest.Start(t)
 	rider, friend := server.SignUp("private_handle"), server.SignUp("other")
-	rider.Befriend(friend)
+	rider.CreateFriendship(friend)
 	friend.Get("/shared-rides/" + rider.ShareRide(friend)).RequireStatus(200)
 	friend.Get("/users?handle=private_handle").RequireStatus(200)
 	rider.SubscribeToEvents()

@@ -23,7 +23,7 @@ func TestFriendRequestAndAnswerNotifyTheOtherRider(t *testing.T) {
 
 func TestSharingAndUnsharingNotifyARecipientOnAnotherInstance(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.CreateFriends()
+	owner, friend, _ := server.CreateOwnerAndFriend()
 	socket := friend.WithServer(server.StartSecondInstance()).SubscribeToEvents()
 
 	rideID := owner.ShareRide(friend)
@@ -35,7 +35,7 @@ func TestSharingAndUnsharingNotifyARecipientOnAnotherInstance(t *testing.T) {
 
 func TestAccountDeletionNotifiesFriends(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.CreateFriends()
+	owner, friend, _ := server.CreateOwnerAndFriend()
 	// A new instance cannot deliver a late event of the set-up.
 	socket := friend.WithServer(server.StartSecondInstance()).SubscribeToEvents()
 
@@ -49,7 +49,7 @@ func TestStrangerReceivesNoEvents(t *testing.T) {
 	stranger := server.CreateRider("stranger")
 	socket := stranger.SubscribeToEvents()
 
-	owner, friend, _ := server.CreateFriends()
+	owner, friend, _ := server.CreateOwnerAndFriend()
 	owner.ShareRide(friend)
 
 	// Notifications arrive in commit order, so any event would precede this close.

@@ -19,7 +19,7 @@ const (
 	// SessionsRevoked is not forwarded: it makes the account's websockets recheck their sessions.
 	SessionsRevoked Type = "sessions_revoked"
 
-	ready Type = "ready"
+	subscriptionReady Type = "ready"
 )
 
 // Publish notifies accounts when tx commits. accountIDs is a UUID, a slice of them or a subquery.

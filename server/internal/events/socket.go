@@ -24,8 +24,8 @@ const (
 )
 
 var (
-	errNotSubscribed = errors.New("hub is not delivering notifications")
-	errPeerGone      = errors.New("peer closed the connection or missed a ping")
+	errNotSubscribed    = errors.New("hub is not delivering notifications")
+	errPeerDisconnected = errors.New("peer closed the connection or missed a ping")
 )
 
 // socket is one websocket. Only discardMessages reads from it after authentication.
@@ -87,7 +87,7 @@ func (h *Hub) forwardEvents(client *socket, current session.Session, subscriptio
 	// The check follows the subscription, so no revocation can fall between them.
 	err := h.checkSession(current)
 	if err == nil {
-		err = client.writeEvent(ready)
+		err = client.writeEvent(subscriptionReady)
 	}
 	pings := time.Tick(pingInterval)
 	expiry := time.After(time.Until(current.ExpiresAt))
@@ -107,7 +107,7 @@ func (h *Hub) forwardEvents(client *socket, current session.Session, subscriptio
 		case <-expiry:
 			err = api.ErrUnauthorized
 		case <-readerDone:
-			err = errPeerGone
+			err = errPeerDisconnected
 		}
 	}
 	return err
@@ -142,7 +142,7 @@ func (s *socket) writeEvent(eventType Type) error {
 
 func (s *socket) writePing() error {
 	if s.isAwaitingPong.Swap(true) {
-		return errPeerGone
+		return errPeerDisconnected
 	}
 	return s.connection.WriteControl(websocket.PingMessage, nil, time.Now().Add(writeTimeout))
 }
@@ -152,6 +152,6 @@ func (s *socket) writeClose(reason error) {
 	if errors.Is(reason, api.ErrUnauthorized) {
 		code = closeUnauthorized
 	}
-	// The write fails when the peer is gone, and the connection is closed either way.
+	// The write fails when the peer has disconnected, and the connection is closed either way.
 	_ = s.connection.WriteControl(websocket.CloseMessage, websocket.FormatCloseMessage(code, ""), time.Now().Add(closeTimeout))
 }

@@ -81,7 +81,7 @@ func TestDuplicateRequestIsRefused(t *testing.T) {
 }
 
 func TestRequestToAFriendIsRefused(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 
 	friend.SendFriendRequest(owner).RequireError(409, "already_friends")
 }
@@ -142,10 +142,10 @@ func TestSenderCanWithdrawARequest(t *testing.T) {
 
 func TestListFiltersByRelation(t *testing.T) {
 	server := apitest.Start(t)
-	owner, _, _ := server.CreateFriends()
+	owner, _, _ := server.CreateOwnerAndFriend()
 	owner.CreateFriendRequest(server.CreateRider("outgoing"))
 	server.CreateRider("incoming").CreateFriendRequest(owner)
-	server.CreateRider("stranger").Befriend(server.CreateRider("other"))
+	server.CreateRider("stranger").CreateFriendship(server.CreateRider("other"))
 
 	for _, relation := range []string{"friend", "incoming", "outgoing"} {
 		assert.Equal(t, []string{relation}, owner.Get("/friendships?relation="+relation).GetStrings("items.#.user.handle"))
@@ -157,7 +157,7 @@ func TestPagesCoverRowsWithEqualTimesExactlyOnce(t *testing.T) {
 	rider := server.CreateRider("rider")
 	var expectedIDs []string
 	for index := range 5 {
-		expectedIDs = append(expectedIDs, rider.Befriend(server.CreateRider(fmt.Sprintf("friend%d", index))))
+		expectedIDs = append(expectedIDs, rider.CreateFriendship(server.CreateRider(fmt.Sprintf("friend%d", index))))
 	}
 	require.NoError(t, server.DB.Exec("UPDATE friendships SET created_at = now()").Error)
 	slices.Sort(expectedIDs)

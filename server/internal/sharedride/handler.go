@@ -72,7 +72,7 @@ func (h *Handler) createRide(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	encoded, err := input.encode()
+	encoded, err := input.encodeForStorage()
 	if err != nil {
 		return err
 	}

@@ -25,7 +25,7 @@ func listFeedIDs(client apitest.Client) []string {
 }
 
 func TestRecipientReadsExactlyWhatWasUploaded(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	upload := apitest.BuildUpload(friend)
 	owner.Post("/shared-rides", upload).RequireStatus(201)
 
@@ -38,7 +38,7 @@ func TestRecipientReadsExactlyWhatWasUploaded(t *testing.T) {
 }
 
 func TestFeedCarriesTheOwnerAndSummaryButNoTrack(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	owner.ShareRide(friend)
 
 	item := friend.Get("/friends/rides").RequireStatus(200).Get("items.0")
@@ -50,9 +50,9 @@ func TestFeedCarriesTheOwnerAndSummaryButNoTrack(t *testing.T) {
 
 func TestOnlyTheOwnerSeesTheRecipients(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.CreateFriends()
+	owner, friend, _ := server.CreateOwnerAndFriend()
 	another := server.CreateRider("another")
-	another.Befriend(owner)
+	another.CreateFriendship(owner)
 	rideID := owner.ShareRide(friend, another)
 
 	assert.Equal(t, []string{"another", "friend"}, owner.Get("/shared-rides").GetStrings("items.0.recipients.#.handle"))
@@ -62,9 +62,9 @@ func TestOnlyTheOwnerSeesTheRecipients(t *testing.T) {
 
 func TestFriendWhoWasNotChosenHasNoAccess(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.CreateFriends()
+	owner, friend, _ := server.CreateOwnerAndFriend()
 	another := server.CreateRider("another")
-	owner.Befriend(another)
+	owner.CreateFriendship(another)
 
 	rideID := owner.ShareRide(friend)
 
@@ -74,7 +74,7 @@ func TestFriendWhoWasNotChosenHasNoAccess(t *testing.T) {
 
 func TestEveryRecipientMustBeAnAcceptedFriend(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.CreateFriends()
+	owner, friend, _ := server.CreateOwnerAndFriend()
 	pending := server.CreateRider("pending")
 	owner.CreateFriendRequest(pending)
 
@@ -86,11 +86,11 @@ func TestEveryRecipientMustBeAnAcceptedFriend(t *testing.T) {
 }
 
 func TestRemovingAFriendEndsAccessBothWaysPermanently(t *testing.T) {
-	owner, friend, friendshipID := apitest.Start(t).CreateFriends()
+	owner, friend, friendshipID := apitest.Start(t).CreateOwnerAndFriend()
 	ownerRideID, friendRideID := owner.ShareRide(friend), friend.ShareRide(owner)
 
 	friend.Delete("/friendships/" + friendshipID).RequireStatus(204)
-	owner.Befriend(friend)
+	owner.CreateFriendship(friend)
 
 	friend.Get("/shared-rides/" + ownerRideID).RequireStatus(404)
 	owner.Get("/shared-rides/" + friendRideID).RequireStatus(404)
@@ -110,7 +110,7 @@ func sendDuringUpload(server *apitest.Server, owner apitest.Client, upload objec
 
 func TestRemovingAFriendDuringAnUploadLeavesNoAccess(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, friendshipID := server.CreateFriends()
+	owner, friend, friendshipID := server.CreateOwnerAndFriend()
 
 	statuses := sendDuringUpload(server, owner, apitest.BuildUpload(friend), func() apitest.Response {
 		return friend.Delete("/friendships/" + friendshipID)
@@ -122,7 +122,7 @@ func TestRemovingAFriendDuringAnUploadLeavesNoAccess(t *testing.T) {
 
 func TestDeletingAShareDuringItsUploadLeavesNoShare(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.CreateFriends()
+	owner, friend, _ := server.CreateOwnerAndFriend()
 	upload := apitest.BuildUpload(friend)
 
 	statuses := sendDuringUpload(server, owner, upload, func() apitest.Response {
@@ -135,7 +135,7 @@ func TestDeletingAShareDuringItsUploadLeavesNoShare(t *testing.T) {
 
 func TestDeletingTheOwnerDuringAnUploadLeavesNoShare(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.CreateFriends()
+	owner, friend, _ := server.CreateOwnerAndFriend()
 
 	statuses := sendDuringUpload(server, owner, apitest.BuildUpload(friend), func() apitest.Response { return owner.Delete("/account") })
 
@@ -145,7 +145,7 @@ func TestDeletingTheOwnerDuringAnUploadLeavesNoShare(t *testing.T) {
 
 func TestDeletingTheRecipientDuringAnUploadLeavesNoGrant(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.CreateFriends()
+	owner, friend, _ := server.CreateOwnerAndFriend()
 
 	statuses := sendDuringUpload(server, owner, apitest.BuildUpload(friend), func() apitest.Response { return friend.Delete("/account") })
 
@@ -154,7 +154,7 @@ func TestDeletingTheRecipientDuringAnUploadLeavesNoGrant(t *testing.T) {
 }
 
 func TestConcurrentRetriesCreateOneShare(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	upload := apitest.BuildUpload(friend)
 	sendUpload := func() apitest.Response { return owner.Post("/shared-rides", upload) }
 
@@ -163,11 +163,11 @@ func TestConcurrentRetriesCreateOneShare(t *testing.T) {
 }
 
 func TestRetryAfterBefriendingAgainDoesNotRestoreAccess(t *testing.T) {
-	owner, friend, friendshipID := apitest.Start(t).CreateFriends()
+	owner, friend, friendshipID := apitest.Start(t).CreateOwnerAndFriend()
 	upload := apitest.BuildUpload(friend)
 	owner.Post("/shared-rides", upload).RequireStatus(201)
 	owner.Delete("/friendships/" + friendshipID).RequireStatus(204)
-	owner.Befriend(friend)
+	owner.CreateFriendship(friend)
 
 	owner.Post("/shared-rides", upload).RequireStatus(200)
 
@@ -175,7 +175,7 @@ func TestRetryAfterBefriendingAgainDoesNotRestoreAccess(t *testing.T) {
 }
 
 func TestDifferentUploadWithAUsedIDIsRefused(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	upload := apitest.BuildUpload(friend)
 	owner.Post("/shared-rides", upload).RequireStatus(201)
 
@@ -185,7 +185,7 @@ func TestDifferentUploadWithAUsedIDIsRefused(t *testing.T) {
 }
 
 func TestAnotherAccountCannotOverwriteAShare(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	upload := apitest.BuildUpload(owner)
 
 	upload["id"] = owner.ShareRide(friend)
@@ -195,7 +195,7 @@ func TestAnotherAccountCannotOverwriteAShare(t *testing.T) {
 
 func TestDeletingAShareRemovesItForTheRecipient(t *testing.T) {
 	server := apitest.Start(t)
-	owner, friend, _ := server.CreateFriends()
+	owner, friend, _ := server.CreateOwnerAndFriend()
 	rideID := owner.ShareRide(friend)
 
 	owner.Delete("/shared-rides/" + rideID).RequireStatus(204)
@@ -209,7 +209,7 @@ func TestMalformedIDIsNotFound(t *testing.T) {
 }
 
 func TestListsPageNewestFirst(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	var expectedIDs []string
 	for range 5 {
 		expectedIDs = append([]string{owner.ShareRide(friend)}, expectedIDs...)
@@ -220,7 +220,7 @@ func TestListsPageNewestFirst(t *testing.T) {
 }
 
 func TestNewShareDoesNotShiftTheNextPage(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	oldestID := owner.ShareRide(friend)
 	owner.ShareRide(friend)
 	cursor := friend.Get("/friends/rides?limit=1").Get("nextCursor").Str
@@ -235,7 +235,7 @@ func TestQueryCountDoesNotGrowWithThePage(t *testing.T) {
 	rider := server.CreateRider("rider")
 	for index := range 5 {
 		friend := server.CreateRider(fmt.Sprintf("friend%d", index))
-		rider.Befriend(friend)
+		rider.CreateFriendship(friend)
 		rider.ShareRide(friend)
 		friend.ShareRide(rider)
 	}
@@ -256,7 +256,7 @@ func TestStorageLimitsRefuseAShareUntilAnotherIsDeleted(t *testing.T) {
 		"bytes": func(settings *config.Config) { settings.MaxStorageBytes = 400 },
 	} {
 		t.Run(name, func(t *testing.T) {
-			owner, friend, _ := apitest.Start(t, option).CreateFriends()
+			owner, friend, _ := apitest.Start(t, option).CreateOwnerAndFriend()
 			rideID := owner.ShareRide(friend)
 
 			owner.Post("/shared-rides", apitest.BuildUpload(friend)).RequireError(409, "storage_limit_reached")

@@ -23,7 +23,7 @@ var (
 	errRecipientNotFriend = api.NewFieldError(fiber.StatusForbidden, "recipient_not_friend", "recipientIds",
 		"You can share only with friends, and someone you chose is not on your friend list.")
 	errStorageLimit = api.NewError(fiber.StatusConflict, "storage_limit_reached",
-		"You have no room left for shared rides. Stop sharing some older rides, then try again.")
+		"You have no room left for shared rides. Withdraw some older shares, then try again.")
 )
 
 // encodedUpload is an upload in its stored form.
@@ -33,8 +33,8 @@ type encodedUpload struct {
 	content      sharedRideContent
 }
 
-// encode re-encodes the validated values, so that nothing else from the request is stored.
-func (u upload) encode() (encodedUpload, error) {
+// encodeForStorage re-encodes the validated values, so that nothing else from the request is stored.
+func (u upload) encodeForStorage() (encodedUpload, error) {
 	summary, summaryErr := json.Marshal(storedSummary{rideSummary: u.Summary, CornerCount: len(u.Corners)})
 	track, trackErr := json.Marshal(u.Track)
 	corners, cornersErr := json.Marshal(u.Corners)

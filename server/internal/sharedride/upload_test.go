@@ -42,7 +42,7 @@ func buildSection(pointCount int) object {
 }
 
 func TestInvalidValueIsRefusedWithItsField(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	for _, testCase := range []struct {
 		path  string
 		value any
@@ -77,7 +77,7 @@ func TestInvalidValueIsRefusedWithItsField(t *testing.T) {
 }
 
 func TestEveryNonNullableFieldIsRequired(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	nullableKeys := []string{"maxLeanLeftAt", "maxLeanRightAt", "throttleOnT"}
 	for _, prefix := range []string{"", "summary.", "summary.maxLeanLeftAt.", "track[0].", "corners[0]."} {
 		validPart, _ := selectPart(apitest.BuildUpload(friend), prefix)
@@ -93,7 +93,7 @@ func TestEveryNonNullableFieldIsRequired(t *testing.T) {
 }
 
 func TestUnknownFieldIsRefusedAtEveryLevel(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	for _, path := range []string{"homeAt", "summary.homeAt", "track[0].homeAt", "corners[0].homeAt"} {
 		upload := apitest.BuildUpload(friend)
 		part, key := selectPart(upload, path)
@@ -104,7 +104,7 @@ func TestUnknownFieldIsRefusedAtEveryLevel(t *testing.T) {
 }
 
 func TestInvalidUTF8InANameIsReplaced(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	body := strings.Replace(encodeJSON(t, apitest.BuildUpload(friend)), "Stelvio", "Stelvi\xff", 1)
 
 	response := owner.Post("/shared-rides", []byte(body)).RequireStatus(201)
@@ -113,7 +113,7 @@ func TestInvalidUTF8InANameIsReplaced(t *testing.T) {
 }
 
 func TestAcceptsATrackAcrossTheAntimeridian(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	upload := apitest.BuildUpload(friend)
 	upload["track"].([]object)[0]["polyline"] = string(polyline.EncodeCoords([][]float64{{-16.8, 179.9999}, {-16.8, 180}, {-16.8, -179.9999}}))
 
@@ -121,7 +121,7 @@ func TestAcceptsATrackAcrossTheAntimeridian(t *testing.T) {
 }
 
 func TestAccepts24HoursWithACornerEvery10Seconds(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	upload := apitest.BuildUpload(friend)
 	// The app uploads one point a second and one for each apex.
 	upload["track"] = []object{buildSection(86_400 + 8640)}
@@ -133,7 +133,7 @@ func TestAccepts24HoursWithACornerEvery10Seconds(t *testing.T) {
 }
 
 func TestListOverItsLimitIsRefused(t *testing.T) {
-	owner, friend, _ := apitest.Start(t).CreateFriends()
+	owner, friend, _ := apitest.Start(t).CreateOwnerAndFriend()
 	for _, testCase := range []struct {
 		field string
 		value any
