@@ -32,6 +32,14 @@ body,
 #root * {
   scrollbar-width: none;
 }
+/*
+ * On a phone a covered screen keeps its layout. With the web's `display: none` its list would
+ * measure each row as 0 points high, and so render all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 #controls {
   display: none;
 }
