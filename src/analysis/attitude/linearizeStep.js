@@ -8,7 +8,7 @@ const BIAS_NOISE = 1e-4 ** 2;
 /** Share of a rotation that axis misalignment and scale error leak into the angles. */
 const ROTATION_ERROR = 0.008;
 /** A vibration that aliases to 0 Hz stays there for a while, so it drifts more than white noise. */
-const ROLL_NOISE_MARGIN = 2;
+const RATE_NOISE_MARGIN = 2;
 /** The course is unobserved at a stop, where the bike can be turned by any angle. */
 const MAX_STOPPED_SPEED_MPS = 2;
 const STOPPED_HEADING_NOISE = 0.1;
@@ -105,8 +105,8 @@ function transformAdjoint(step, adjoint) {
 function addNoise(step, covariance) {
   const { first, last, durationS, turn, rollChange, rollCosine, speed, fallMps } = step;
   const leak = ROTATION_ERROR ** 2 * (rollChange * rollChange + turn * turn);
-  const roll = ROLL_NOISE_MARGIN * Math.max(first.rollNoise, last.rollNoise) * durationS + leak;
-  const yaw = Math.max(first.turnNoise, last.turnNoise) * durationS;
+  const roll = RATE_NOISE_MARGIN * Math.max(first.rollNoise, last.rollNoise) * durationS + leak;
+  const yaw = RATE_NOISE_MARGIN * Math.max(first.turnNoise, last.turnNoise) * durationS;
   const pitch = yaw + leak;
   const forward = Math.max(first.forwardNoise, last.forwardNoise) * durationS;
   const lateral = Math.max(first.lateralNoise, last.lateralNoise) * durationS;

@@ -76,9 +76,12 @@ function measurePeakG(accelerationG, { start, end }, forwardNoise) {
 function isBrakingZone({ flags, speedMps }, span, forwardNoise) {
   const lossMps =
     interpolateAt(speedMps, span.startPosition) - interpolateAt(speedMps, span.endPosition);
-  const marginMps = Math.min(MAX_SPEED_MARGIN_MPS, MIN_Z_SCORE * Math.sqrt(forwardNoise));
+  const isInGpsGap = countFlags(flags, span, SERIES_FLAGS.GPS_GAP) > 0;
+  // In a GPS gap, no fix limits the accelerometer's error.
+  const marginMps =
+    (isInGpsGap ? 2 : 1) * Math.min(MAX_SPEED_MARGIN_MPS, MIN_Z_SCORE * Math.sqrt(forwardNoise));
   const isUnobserved =
-    countFlags(flags, span, SERIES_FLAGS.GPS_GAP) > 0 &&
+    isInGpsGap &&
     countFlags(flags, span, SERIES_FLAGS.SENSOR_GAP | SERIES_FLAGS.LEAN_UNRELIABLE) > 0;
   return (
     (span.endPosition - span.startPosition) * INTERVAL_MS >= MIN_BRAKING_DURATION_MS &&

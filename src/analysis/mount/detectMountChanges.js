@@ -81,14 +81,14 @@ export function detectMountChanges(ridingBlocks, fitRange) {
 
 /** A long wheelie or hard braking pitches the phone and brings it back; a slipping mount does not. */
 function isTransient(change, next) {
-  if (!next || next.position - change.position > MAX_TRANSIENT_BLOCKS) {
+  const isClosePair = next?.position - change.position <= MAX_TRANSIENT_BLOCKS;
+  if (!isClosePair || Math.min(change.angleRad, next.angleRad) <= MOUNT_MOVED_ANGLE_RAD) {
     return false;
   }
   const { before, after } = change.fits;
   const there = compareFits(before, after);
   const back = compareFits(before, next.fits.after);
   return (
-    Math.min(change.angleRad, next.angleRad) > MOUNT_MOVED_ANGLE_RAD &&
     Math.abs(there.pitchRad) > 2 * Math.max(Math.abs(there.roll.value), Math.abs(back.pitchRad)) &&
     getSignificantAngle([back.roll, back.yaw]) < MOUNT_MOVED_ANGLE_RAD
   );
