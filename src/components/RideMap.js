@@ -1,12 +1,14 @@
+import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../data/ServicesContext';
 import { offsetPosition } from '../geo/geodesy';
 import { fitViewport, zoomViewport } from '../geo/viewport';
 import { mapColors } from '../theme/colors';
+import { TOUCH_TARGET_SIZE } from '../theme/dimensions';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { Attribution } from './RideMap/Attribution';
@@ -19,6 +21,8 @@ import { useLayoutSize } from './useLayoutSize';
 
 const NONE = [];
 const PADDING = { top: 32, right: 32, bottom: 44, left: 32 };
+const BUTTON_INSET = 14;
+const BUTTON_GAP = 8;
 
 /**
  * The app's map. Memoise the lists: a new `fitPositions`, or new content without it, resets the view.
@@ -31,8 +35,9 @@ const PADDING = { top: 32, right: 32, bottom: 44, left: 32 };
  * @param {object[]} [props.fitPositions] What to frame; by default, everything drawn.
  * @param {boolean} [props.hasTiles] False for a simulated road, which must request no tile.
  * @param {(position: object, viewport: object) => void} [props.onPress]
+ * @param {() => void} [props.onExpand] Adds a button that opens the full map.
  */
-export function RideMap({
+export const RideMap = memo(function RideMap({
   tracks = NONE,
   markers = NONE,
   circles = NONE,
@@ -44,6 +49,7 @@ export function RideMap({
   hasLegend = false,
   isInteractive = false,
   onPress,
+  onExpand,
   accessibilityLabel,
   style,
 }) {
@@ -57,9 +63,12 @@ export function RideMap({
     [fitPositions, trackPoints, markers, circles],
   );
   const [viewport, setViewport] = useViewport(framedPositions, size, padding);
+  const buttonCount = (onExpand ? 1 : 0) + (isInteractive ? 2 : 0);
   const placedMarkers = useMemo(
-    () => viewport && placeLabels(markers, trackPoints, viewport),
-    [markers, trackPoints, viewport],
+    () =>
+      viewport &&
+      placeLabels(markers, trackPoints, viewport, listButtonBoxes(buttonCount, viewport)),
+    [markers, trackPoints, viewport, buttonCount],
   );
   const Renderer = (hasTiles && components.MapRenderer) || SvgMapRenderer;
   const tileUrlTemplate = hasTiles ? tileSource.urlTemplate : null;
@@ -94,24 +103,29 @@ export function RideMap({
           </View>
           {tileUrlTemplate && <Attribution />}
         </View>
-        {isInteractive && viewport && (
-          <View style={styles.zoomButtons}>
-            <IconButton
-              icon={Plus}
-              label={t('common.map.zoomIn')}
-              onPress={() => setViewport(zoomViewport(viewport, 2))}
-            />
-            <IconButton
-              icon={Minus}
-              label={t('common.map.zoomOut')}
-              onPress={() => setViewport(zoomViewport(viewport, 0.5))}
-            />
-          </View>
-        )}
+        <View style={styles.buttons}>
+          {onExpand && (
+            <IconButton icon={Maximize} label={t('summary.openMap')} onPress={onExpand} />
+          )}
+          {isInteractive && viewport && (
+            <>
+              <IconButton
+                icon={Plus}
+                label={t('common.map.zoomIn')}
+                onPress={() => setViewport(zoomViewport(viewport, 2))}
+              />
+              <IconButton
+                icon={Minus}
+                label={t('common.map.zoomOut')}
+                onPress={() => setViewport(zoomViewport(viewport, 0.5))}
+              />
+            </>
+          )}
+        </View>
       </View>
     </ThemeProvider>
   );
-}
+});
 
 /** The fitted viewport until the rider moves it, and again whenever `positions` changes. */
 function useViewport(positions, size, { top, right, bottom, left }) {
@@ -125,6 +139,15 @@ function useViewport(positions, size, { top, right, bottom, left }) {
       : fitViewport(positions, size, { top, right, bottom, left });
   }, [moved, positions, size, top, right, bottom, left]);
   return [viewport, nextViewport => setMoved({ positions, viewport: nextViewport })];
+}
+
+function listButtonBoxes(buttonCount, viewport) {
+  return Array.from({ length: buttonCount }, (_, index) => ({
+    x: viewport.width - BUTTON_INSET - TOUCH_TARGET_SIZE,
+    y: BUTTON_INSET + index * (TOUCH_TARGET_SIZE + BUTTON_GAP),
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+  }));
 }
 
 function getCircleCorners(circle) {
@@ -144,5 +167,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   keys: { flexDirection: 'row', alignItems: 'flex-end', pointerEvents: 'none' },
-  zoomButtons: { position: 'absolute', top: 14, right: 14, gap: 8 },
+  buttons: { position: 'absolute', top: BUTTON_INSET, right: BUTTON_INSET, gap: BUTTON_GAP },
 });

@@ -25,7 +25,7 @@ export function ScreenHeader({ title, subtitle, isTab, actions }) {
         <AppText
           role="heading"
           variant={isTab ? 'title' : 'heading'}
-          numberOfLines={1}
+          numberOfLines={isTab ? 1 : 2}
           maxFontSizeMultiplier={1.3}
         >
           {title}

@@ -1,6 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Maximize from 'lucide-react-native/icons/maximize-2';
 import Play from 'lucide-react-native/icons/play';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
@@ -27,6 +26,9 @@ import { FirmMountCard } from './RideSummary/FirmMountCard';
 import { NotedTrackMap } from './RideSummary/NotedTrackMap';
 import { RideMenu } from './RideSummary/RideMenu';
 import { RideNotes } from './RideSummary/RideNotes';
+
+// The right side keeps the track clear of the button.
+const MAP_PADDING = { top: 28, right: 68, bottom: 44, left: 32 };
 
 export function RideSummaryScreen({ navigation, route }) {
   const { rideId } = route.params;
@@ -80,15 +82,14 @@ export function RideSummaryScreen({ navigation, route }) {
         </ButtonRow>
       }
     >
-      <View style={styles.hero}>
-        <NotedTrackMap hasLegend ride={ride} overview={overview.data} style={styles.map} />
-        <IconButton
-          icon={Maximize}
-          label={t('summary.openMap')}
-          onPress={() => openScreen('RideMap')}
-          style={styles.mapButton}
-        />
-      </View>
+      <NotedTrackMap
+        hasLegend
+        ride={ride}
+        overview={overview.data}
+        padding={MAP_PADDING}
+        onExpand={() => openScreen('RideMap')}
+        style={styles.map}
+      />
       <View>
         <RideTotals ride={ride} />
         <MovingTime ride={ride} />
@@ -128,8 +129,6 @@ function MovingTime({ ride }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { marginHorizontal: -spacing.cardGap },
-  map: { aspectRatio: 1.55, borderRadius: radii.hero },
-  mapButton: { position: 'absolute', top: 14, right: 14 },
+  map: { aspectRatio: 1.55, marginHorizontal: -spacing.cardGap, borderRadius: radii.hero },
   movingTime: { paddingHorizontal: 4, marginTop: -4, marginBottom: 4 },
 });

@@ -17,25 +17,28 @@ const DIRECTIONS = [
   [1, 1],
   [-1, 1],
 ];
-const COSTS = { label: 10000, edge: 2000, marker: 1000, track: 12, gap: 1 };
+const COSTS = { occupied: 10000, edge: 2000, marker: 1000, track: 12, gap: 1 };
 
 /**
  * Gives each labelled marker a `labelBox` (`{x, y, width, height}`, relative to the marker) that
- * avoids other labels, the edges, the markers and, where it can, the track.
+ * avoids other labels, `buttonBoxes`, the edges, the markers and, where it can, the track.
  */
-export function placeLabels(markers, trackPoints, viewport) {
+export function placeLabels(markers, trackPoints, viewport, buttonBoxes = []) {
+  if (!markers.some(marker => marker.label)) {
+    return markers;
+  }
   const projectPosition = createProjection(viewport);
   const stride = Math.ceil(trackPoints.length / MAX_OBSTACLE_POINT_COUNT);
   const trackBoxes = trackPoints
     .filter((_, index) => index % stride === 0)
     .map(point => buildSquare(projectPosition(point), 6));
   const markerBoxes = markers.map(marker => buildSquare(projectPosition(marker), MARKER_SIZE));
-  const labelBoxes = [];
+  const occupiedBoxes = [...buttonBoxes];
 
   function getCost({ box, gap }) {
     const countOverlaps = boxes => boxes.filter(other => isOverlapping(box, other)).length;
     return (
-      COSTS.label * countOverlaps(labelBoxes) +
+      COSTS.occupied * countOverlaps(occupiedBoxes) +
       COSTS.edge * Number(!isInside(box, viewport)) +
       COSTS.marker * countOverlaps(markerBoxes) +
       COSTS.track * Math.min(countOverlaps(trackBoxes), 5) +
@@ -51,7 +54,7 @@ export function placeLabels(markers, trackPoints, viewport) {
     const candidates = listCandidates(anchor, marker.label);
     const costs = candidates.map(getCost);
     const { box } = candidates[costs.indexOf(Math.min(...costs))];
-    labelBoxes.push(box);
+    occupiedBoxes.push(box);
     return { ...marker, labelBox: { ...box, x: box.x - anchor.x, y: box.y - anchor.y } };
   });
 }

@@ -58,3 +58,12 @@ test('separates the labels of three markers at one position', () => {
 test('keeps the label of a marker at the top edge on the map', () => {
   expect(getLabelBoxes([{ x: 170, y: 10 }])[0].top).toBeGreaterThan(0);
 });
+
+test('places a label below its marker when a button is above it', () => {
+  const marker = { ...unprojectPoint(VIEWPORT, { x: 290, y: 70 }), label: 'Apex' };
+  const buttonBox = { x: 282, y: 14, width: 48, height: 48 };
+
+  const [{ labelBox }] = placeLabels([marker], [], VIEWPORT, [buttonBox]);
+
+  expect(labelBox.y).toBeGreaterThan(0);
+});

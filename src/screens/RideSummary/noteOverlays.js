@@ -1,11 +1,12 @@
 import { metricColors } from '../../theme/colors';
 
-// A long ride through many tunnels would otherwise hide its track under labels.
+// A long ride through many tunnels would otherwise hide its track under labels and markers.
 const MAX_LABELED_NOTE_COUNT = 4;
+const MAX_MARKED_NOTE_COUNT = 10;
 
 /**
  * Marks each note's span on the map: a line from the last track point before it to the first one
- * after it, and a marker. Low calibration concerns no place and is left out.
+ * after it, and a marker if the notes are few. Low calibration concerns no place and is left out.
  */
 export function buildNoteOverlays(notes, track, getLabel) {
   const points = track.flat();
@@ -22,10 +23,11 @@ export function buildNoteOverlays(notes, track, getLabel) {
       firstAfterIndex === -1 ? undefined : Math.max(firstAfterIndex, startIndex) + 1,
     );
   });
+  const markedNotes = placedNotes.length <= MAX_MARKED_NOTE_COUNT ? placedNotes : [];
 
   return {
     tracks: spans.map(span => ({ points: span, color, width: 2 })),
-    markers: placedNotes.map((note, index) => ({
+    markers: markedNotes.map((note, index) => ({
       id: `note-${note.id}`,
       lat: spans[index][0].lat,
       lon: spans[index][0].lon,

@@ -33,3 +33,17 @@ test('does not place a low calibration on the map', () => {
 
   expect(overlays).toEqual({ tracks: [], markers: [] });
 });
+
+test('draws the spans of 30 notes without markers', () => {
+  const notes = Array.from({ length: 30 }, (_, id) => ({
+    id,
+    kind: 'gps_gap',
+    startT: 21,
+    endT: 49,
+  }));
+
+  const { tracks, markers } = buildNoteOverlays(notes, TRACK, getLabel);
+
+  expect(tracks).toHaveLength(30);
+  expect(markers).toEqual([]);
+});
