@@ -4,25 +4,37 @@ import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings-2';
 import Users from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
-import { FriendsScreen } from '../screens/FriendsScreen';
-import { RideListScreen } from '../screens/RideListScreen';
-import { SegmentListScreen } from '../screens/SegmentListScreen';
-import { SettingsScreen } from '../screens/SettingsScreen';
 import { ScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
+// As in routes.js, each screen is loaded when it is first opened.
 const TABS = [
-  { name: 'Rides', component: RideListScreen, titleKey: 'common.tabs.rides', icon: Route },
+  {
+    name: 'Rides',
+    getComponent: () => require('../screens/RideListScreen').RideListScreen,
+    titleKey: 'common.tabs.rides',
+    icon: Route,
+  },
   {
     name: 'Corners',
-    component: SegmentListScreen,
+    getComponent: () => require('../screens/SegmentListScreen').SegmentListScreen,
     titleKey: 'common.tabs.corners',
     icon: CornerUpRight,
   },
-  { name: 'Friends', component: FriendsScreen, titleKey: 'common.tabs.friends', icon: Users },
-  { name: 'Settings', component: SettingsScreen, titleKey: 'common.tabs.settings', icon: Settings },
+  {
+    name: 'Friends',
+    getComponent: () => require('../screens/FriendsScreen').FriendsScreen,
+    titleKey: 'common.tabs.friends',
+    icon: Users,
+  },
+  {
+    name: 'Settings',
+    getComponent: () => require('../screens/SettingsScreen').SettingsScreen,
+    titleKey: 'common.tabs.settings',
+    icon: Settings,
+  },
 ];
 
 const renderTabBar = props => <TabBar {...props} />;
@@ -36,11 +48,11 @@ export function TabNavigator() {
       screenLayout={renderLayout}
       screenOptions={{ headerShown: false }}
     >
-      {TABS.map(({ name, component, titleKey, icon }) => (
+      {TABS.map(({ name, getComponent, titleKey, icon }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{ title: t(titleKey), tabBarIcon: icon }}
         />
       ))}

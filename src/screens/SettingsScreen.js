@@ -1,5 +1,4 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import HardDrive from 'lucide-react-native/icons/hard-drive';
 import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import Mountain from 'lucide-react-native/icons/mountain-snow';
 import Scale from 'lucide-react-native/icons/scale';
@@ -18,12 +17,12 @@ import { Screen } from '../components/Screen';
 import { SectionHeader } from '../components/SectionHeader';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { SwitchRow } from '../components/SwitchRow';
-import { useRides, useUsedBytes } from '../data/rides';
 import { useServices } from '../data/ServicesContext';
 import { useAccount } from '../data/session';
 import { changeSettings, useFormatter, useSettings } from '../data/settings';
 import { SAMPLE_RIDE_ID } from '../storage/sampleRide';
 import { DeleteAllDataDialog } from './Settings/DeleteAllDataDialog';
+import { StorageRow } from './Settings/StorageRow';
 import { TrimSetting } from './Settings/TrimSetting';
 
 export function SettingsScreen({ navigation }) {
@@ -31,10 +30,8 @@ export function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
   const { config } = useServices();
   const settings = useSettings();
-  const { units, formatBytes, formatDate } = useFormatter();
+  const { units, formatDate } = useFormatter();
   const account = useAccount();
-  const rideCount = useRides().length;
-  const usedBytes = useUsedBytes();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 
@@ -108,12 +105,7 @@ export function SettingsScreen({ navigation }) {
           }
           onPress={() => navigation.navigate('Backup')}
         />
-        <ListRow
-          icon={HardDrive}
-          title={t('settings.storageUsed')}
-          subtitle={t('settings.rideCount', { count: rideCount })}
-          value={usedBytes === undefined ? t('common.noValue') : formatBytes(usedBytes).text}
-        />
+        <StorageRow />
         <ListRow
           isDestructive
           icon={Trash}

@@ -1,8 +1,15 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 /** One shape in the format of bikeShapes.js, inside an Svg. */
-export function SvgShape({ path, fill = 'none', axis, stroke, width, isWhole }) {
+export const SvgShape = memo(function SvgShape({
+  path,
+  fill = 'none',
+  axis,
+  stroke,
+  width,
+  isWhole,
+}) {
   const gradientId = useId();
   const pathProps = {
     d: path,
@@ -33,4 +40,4 @@ export function SvgShape({ path, fill = 'none', axis, stroke, width, isWhole }) 
       {!isWhole && <Path {...pathProps} transform="scale(-1 1)" />}
     </>
   );
-}
+});

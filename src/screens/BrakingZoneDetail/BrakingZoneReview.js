@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../data/settings';
 import { mapColors, metricColors } from '../../theme/colors';
@@ -12,7 +12,7 @@ import { EventSummary } from '../EventDetail/EventSummary';
 import { getDurationS } from '../EventDetail/eventText';
 import { useChartCursor } from '../EventDetail/useChartCursor';
 
-export function BrakingZoneReview({ page }) {
+export const BrakingZoneReview = memo(function BrakingZoneReview({ page }) {
   const { ride, events, event: zone, series } = page;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -81,7 +81,7 @@ export function BrakingZoneReview({ page }) {
       )}
     </>
   );
-}
+});
 
 function classifyZone({ trailBraked, cornerId }) {
   if (trailBraked) {

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCornerSegment } from '../../data/segments';
 import { useFormatter } from '../../data/settings';
@@ -12,7 +12,7 @@ import { CornerLinks } from './CornerLinks';
 import { describeCorner } from './describeCorner';
 import { useBestPassLines } from './useBestPassLines';
 
-export function CornerReview({ page }) {
+export const CornerReview = memo(function CornerReview({ page }) {
   const { ride, events, event: corner, series } = page;
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -74,7 +74,7 @@ export function CornerReview({ page }) {
       <CornerLinks ride={ride} corner={corner} brakingZone={brakingZone} segment={segment} />
     </>
   );
-}
+});
 
 function listMoments({ turnInT, apexT, throttleOnT }, t) {
   return [

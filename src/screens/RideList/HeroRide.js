@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -9,10 +10,11 @@ import { darkColors } from '../../theme/colors';
 import { radii } from '../../theme/dimensions';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 
-export function HeroRide({ ride }) {
+export const HeroRide = memo(function HeroRide({ ride }) {
   const { t } = useTranslation();
   const { formatAngle, formatDate, formatDistance, formatDuration } = useFormatter();
   const overview = useRideOverview(ride.id);
+  const date = formatDate(ride.startedAt, 'long');
   const leanPair = t('rides.leanPair', {
     left: formatAngle(ride.maxLeanLeftDeg),
     right: formatAngle(ride.maxLeanRightDeg),
@@ -30,7 +32,7 @@ export function HeroRide({ ride }) {
         <View style={styles.details}>
           <View>
             <AppText variant="label" tone="secondaryText">
-              {formatDate(ride.startedAt, 'long')}
+              {date}
             </AppText>
             <AppText variant="subtitle" numberOfLines={2}>
               {ride.name}
@@ -45,7 +47,7 @@ export function HeroRide({ ride }) {
       </View>
     </ThemeProvider>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hero: { borderRadius: radii.hero, overflow: 'hidden', backgroundColor: darkColors.card },

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -12,7 +12,7 @@ import { useFormatter } from '../../data/settings';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
 
-export function RideRow({ ride }) {
+export const RideRow = memo(function RideRow({ ride }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate, formatDistance, formatDuration } = useFormatter();
@@ -40,7 +40,7 @@ export function RideRow({ ride }) {
       {isReady && <LeanPair leftDeg={ride.maxLeanLeftDeg} rightDeg={ride.maxLeanRightDeg} />}
     </Card>
   );
-}
+});
 
 function Thumbnail({ rideId }) {
   const { data: track } = useRideThumbnail(rideId);

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RectButton } from 'react-native-gesture-handler';
@@ -55,7 +55,7 @@ export function SwipeToDelete({ ride, onPress, onDelete, children }) {
 
 const renderDeleteAction = () => <DeleteAction />;
 
-function DeleteAction() {
+const DeleteAction = memo(function DeleteAction() {
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -67,7 +67,7 @@ function DeleteAction() {
       </AppText>
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   container: { overflow: 'visible' },

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getPositionAt, listUnreliable } from '../../analysis/events/eventSpans';
@@ -14,7 +14,7 @@ import { getDurationS, markEstimate } from '../EventDetail/eventText';
 import { useChartCursor } from '../EventDetail/useChartCursor';
 import { PITCH_COLOR, WheelieScene } from './WheelieScene';
 
-export function WheelieReview({ page }) {
+export const WheelieReview = memo(function WheelieReview({ page }) {
   const { event: wheelie, series } = page;
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -105,7 +105,7 @@ export function WheelieReview({ page }) {
       </AppText>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footnote: { paddingHorizontal: 4 },
