@@ -18,6 +18,8 @@ const DEFAULT_API_URL = 'http://127.0.0.1:8080';
 async function startPreview() {
   // Skia reads globalThis.CanvasKit when its module is evaluated, so App is required after it loads.
   globalThis.CanvasKit = await CanvasKitInit();
+  // The screens benchmark supplies its own storage, and times the launch from here.
+  const serviceOverrides = await window.getServiceOverrides?.();
   const { App } = require('../src/App');
 
   // Browser tests set these before the page loads.
@@ -36,6 +38,7 @@ async function startPreview() {
     locale: { languageTag: navigator.language, usesMetricSystem: navigator.language !== 'en-US' },
     config: { apiUrl, appVersion: version, platform: 'android' },
     components: { MapRenderer: null, LinearGradient: FakeLinearGradient },
+    ...serviceOverrides,
   });
   mountControls(document.getElementById('controls'), { device, services });
   services.recorder.recover();
