@@ -1,6 +1,8 @@
 import path from 'node:path';
 import { GRAVITY_MPS2 } from '../../src/analysis/constants';
 import { getQuantile } from '../../src/analysis/math/statistics';
+import { MIN_RIDING_SPEED_MPS } from '../../src/analysis/thresholds';
+import { getDistanceM } from '../../src/geo/geodesy';
 import { createStream } from '../simulator/createRecording';
 import { readCsvColumns } from './readCsvColumns';
 
@@ -21,6 +23,9 @@ const POSITION_RANGES = {
 };
 const UNIT_CHECK_SAMPLE_COUNT = 1000;
 const MAX_MEDIAN_RATE_RAD_PER_S = 2;
+/** Knots, the nearest other unit, give 1.94. */
+const MAX_SPEED_RATIO = 1.6;
+const SPEED_CHECK_ROW_SPAN = 5;
 const MIN_INTERVAL_MS = 0.5;
 const MAX_INTERVAL_MS = 500;
 
@@ -36,6 +41,7 @@ export async function readRecordingDirectory(directory) {
   const force = dropUnknownRows([motion.t_ms, motion.ax, motion.ay, motion.az]);
   const rate = dropUnknownRows([motion.t_ms, motion.gx, motion.gy, motion.gz]);
   assertUnits(motion.t_ms, force, rate);
+  assertSpeedUnit(position);
   assertAscending('motion.csv', motion.t_ms);
   assertAscending('position.csv', position.t_ms);
   return {
@@ -91,6 +97,26 @@ function assertUnits(timestampMs, force, rate) {
   if (intervalMs < MIN_INTERVAL_MS || intervalMs > MAX_INTERVAL_MS) {
     throw new Error(
       `motion.csv: t_ms advances by ${intervalMs.toPrecision(3)} a row; expected milliseconds, at 20 to 200 Hz.`,
+    );
+  }
+}
+
+/** Compares the reported speed with the distance between positions, wherever the bike is fast. */
+function assertSpeedUnit({ t_ms: timestampMs, lat, lon, speed_mps: speedMps }) {
+  const getPoint = index => ({ lat: lat[index], lon: lon[index] });
+  const ratios = [];
+  for (let first = 0, last = SPEED_CHECK_ROW_SPAN; last < lat.length; first++, last++) {
+    const durationS = (timestampMs[last] - timestampMs[first]) / 1000;
+    const travelMps = getDistanceM(getPoint(first), getPoint(last)) / durationS;
+    const reportedMps = (speedMps[first] + speedMps[last]) / 2;
+    if (travelMps > 2 * MIN_RIDING_SPEED_MPS && reportedMps > 0) {
+      ratios.push(reportedMps / travelMps);
+    }
+  }
+  const ratio = getQuantile(ratios, 0.25, 1);
+  if (ratio > MAX_SPEED_RATIO) {
+    throw new Error(
+      `position.csv: speed_mps is ${ratio.toFixed(1)} times the speed between positions; expected m/s, not km/h, mph or knots.`,
     );
   }
 }

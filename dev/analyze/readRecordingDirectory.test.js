@@ -72,6 +72,14 @@ test.each([
   await expect(readFiles(files)).rejects.toThrow(expectedMessage);
 });
 
+test('refuses a speed in km/h', async () => {
+  // 0.0001° of latitude a second is 11.1 m/s, or 40 km/h.
+  const rows = Array.from({ length: 20 }, (_, row) => `${1000 * row},${46 + row / 1e4},10,40,0,4`);
+  const position = [POSITION.split('\n')[0], ...rows].join('\n');
+
+  await expect(readFiles({ position })).rejects.toThrow('speed_mps is 3.6 times');
+});
+
 test('names a missing file', async () => {
   await expect(readRecordingDirectory(directory)).rejects.toThrow(/^position\.csv: ENOENT/);
 });
