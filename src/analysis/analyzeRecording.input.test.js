@@ -49,6 +49,7 @@ describe('faulty fixes', () => {
     ],
     ['one fix 500 m off the road', ({ fixes }) => fixes.lat.set([fixes.lat[40] + 0.0045], 40)],
     ['a first fix from another town', ({ fixes }) => fixes.lat.set([fixes.lat[0] + 0.2])],
+    ['a first fix that is 8 s old', ({ fixes }) => fixes.timestampMs.set([-8000])],
     ['a first fix that is an hour old', ({ fixes }) => fixes.timestampMs.set([-HOUR_MS])],
     ['a first fix that is days old', ({ fixes }) => fixes.timestampMs.set([-72 * HOUR_MS])],
     ['one speed outlier', ({ fixes }) => fixes.speedMps.set([80], 40)],

@@ -12,7 +12,7 @@ import { convertAxesToQuaternion } from './math/vector';
 import { calibrateMount } from './mount/calibrateMount';
 import { assessAccuracy } from './report/assessAccuracy';
 import { buildEmptyAnalysis } from './report/buildEmptyAnalysis';
-import { buildNotes } from './report/buildNotes';
+import { buildNotes, flagNotedLean } from './report/buildNotes';
 import { buildSeries, findGpsGaps } from './report/buildSeries';
 import { summarizeRide } from './report/summarizeRide';
 import { MIN_RIDE_DISTANCE_M, MIN_RIDE_DURATION_S } from './thresholds';
@@ -106,14 +106,15 @@ async function runPipeline(unalignedInput, recorderGaps, firmMount, reportProgre
   await reportProgress(0.95);
 
   const calibration = summarizeCalibration(attitude.intervals, mount.moves, input.length);
+  const notes = buildNotes(series, spans, firmMount);
   return {
     ...summarizeRide(series, input.fixes),
     ...assessAccuracy(series, attitude, corners, calibration.confidence),
     calibration,
-    corners,
+    corners: corners.map(corner => flagNotedLean(corner, notes)),
     brakingZones,
     wheelies,
-    notes: buildNotes(series, spans, firmMount),
+    notes,
     series,
   };
 }

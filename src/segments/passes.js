@@ -11,22 +11,7 @@
  * @property {boolean} isExcluded The rider left it out of the bests.
  */
 
-const BEST_VALUE_NAMES = ['lean', 'speed'];
-
 const containsTime = (span, t) => t >= span.startT && t <= span.endT;
-
-/**
- * Adds to each corner's `unreliable` the values that a ride note affects at its apex. The analysis
- * itself still shows a lean under a note such as `calibration_low`, but it must not become a best.
- */
-export function applyNotes(corners, notes) {
-  return corners.map(corner => {
-    const notedValues = notes
-      .filter(note => containsTime(note, corner.apexT))
-      .flatMap(note => note.affects.filter(name => BEST_VALUE_NAMES.includes(name)));
-    return { ...corner, unreliable: [...corner.unreliable, ...notedValues] };
-  });
-}
 
 /** @returns {Pass} */
 export function buildPass(ride, corner) {

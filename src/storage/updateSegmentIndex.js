@@ -1,4 +1,4 @@
-import { applyNotes, summarizePasses } from '../segments/passes';
+import { summarizePasses } from '../segments/passes';
 import {
   addRidePasses,
   buildReferenceFields,
@@ -54,8 +54,6 @@ export async function updateSegmentIndex({ manifest, changes, ridesById, rideSto
   let { nextSegmentNumber } = manifest;
 
   const readCorners = async rideId => (await rideStore.readEvents(rideId)).corners;
-  const readNotedCorners = async rideId =>
-    applyNotes(await readCorners(rideId), (await rideStore.readOverview(rideId)).notes);
   const loadCells = async cellIds => {
     const missingIds = cellIds.filter(id => !cells.has(id));
     await Promise.all(missingIds.map(async id => cells.set(id, await readCell(id))));
@@ -76,7 +74,7 @@ export async function updateSegmentIndex({ manifest, changes, ridesById, rideSto
   for (const ride of analysedRides) {
     const revision = getRevision(ride);
     // One unreadable ride must not close the tab. It gets no revision, so the next call retries it.
-    const corners = revision === null ? [] : await readNotedCorners(ride.id).catch(() => null);
+    const corners = revision === null ? [] : await readCorners(ride.id).catch(() => null);
     await loadCells(getRequiredCellIds(corners ?? []));
     const cellIds = addRidePasses(cells, ride, corners ?? [], () => nextSegmentNumber++);
     cellIds.forEach(cellId => changedCellIds.add(cellId));
@@ -88,7 +86,7 @@ export async function updateSegmentIndex({ manifest, changes, ridesById, rideSto
   }
 
   for (const ride of editedRides) {
-    const corners = await readNotedCorners(ride.id);
+    const corners = await readCorners(ride.id);
     await changeCells(entries[ride.id].cellIds, cell => refreshRidePasses(cell, ride, corners));
     entries[ride.id] = { ...entries[ride.id], exclusions: getExclusions(ride) };
   }

@@ -33,7 +33,7 @@ export async function estimateAttitude(input, mountIntervals, reportProgress) {
     const axes = pitchAxes(interval.axes, constants[MOUNT_PITCH]);
     constants[MOUNT_PITCH] = 0;
 
-    const motion = rotateToBikeFrame(input, interval, { axes, rateBias: interval.rateBias });
+    const motion = rotateToBikeFrame(input, interval, { ...interval, axes });
     applyBalanceModel(motion);
     const track = sliceTrack(wholeTrack, interval);
     const previousHeading = track.heading[0];

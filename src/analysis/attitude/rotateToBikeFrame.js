@@ -1,8 +1,8 @@
-import { BINS_PER_BLOCK, GRAVITY_MPS2, INTERVAL_S } from '../constants';
+import { BINS_PER_BLOCK, INTERVAL_S } from '../constants';
 import { computeMovingAverage } from '../math/filters';
-import { findRanges } from '../math/ranges';
-import { addScaled, dot, getNorm, projectOnAxes } from '../math/vector';
+import { addScaled, dot, projectOnAxes } from '../math/vector';
 import { MIN_RIDING_SPEED_MPS } from '../thresholds';
+import { markDisturbedBlocks } from './markDisturbedBlocks';
 
 const NOISE_RADIUS_BLOCKS = 8;
 // Noise densities that remain without any vibration, in (rad/s)²·s and (m/s²)²·s.
@@ -15,12 +15,6 @@ const FAILED_FORCE_NOISE = 1.5 ** 2;
 const MISSING_RATE_NOISE = 0.15 ** 2;
 /** Error of a linearly interpolated rate, as variance of the angle per s⁴ of gap. */
 const BRIDGED_ANGLE_VARIANCE = 0.12 ** 2;
-const MAX_RIDING_RATE_RAD_PER_S = 2.5;
-const MAX_YAW_RATE_ERROR_RAD_PER_S = 0.8;
-const HANDLING_MARGIN_BLOCKS = 2;
-/** Sines of the largest tilts of gravity that a bike shows when riding and when stopped. */
-const MAX_RIDING_TILT_SINE = 0.85;
-const MAX_STOPPED_TILT_SINE = 0.45;
 
 /**
  * @typedef {object} BikeMotion One range of bins in the bike frame, indexed from its start.
@@ -37,9 +31,11 @@ const MAX_STOPPED_TILT_SINE = 0.45;
  * readings are missing or are not the bike's, it substitutes those that GNSS implies, with a noise
  * level that tells the filter not to trust them.
  *
+ * @param {object} interval The mount interval that holds `range`.
  * @returns {BikeMotion}
  */
-export function rotateToBikeFrame(input, range, { axes, rateBias }) {
+export function rotateToBikeFrame(input, range, interval) {
+  const { axes, rateBias, start, end } = interval;
   const motion = {
     startBin: range.start,
     length: range.end - range.start,
@@ -55,27 +51,30 @@ export function rotateToBikeFrame(input, range, { axes, rateBias }) {
     range.start / BINS_PER_BLOCK,
     Math.ceil(range.end / BINS_PER_BLOCK),
   );
+  // The phone may be turning in its mount in the block on either side of a change.
+  const isAtMountChange = blockIndex =>
+    (start > 0 && blockIndex === start / BINS_PER_BLOCK) ||
+    (end < input.length && blockIndex === end / BINS_PER_BLOCK - 1);
   motion.blocks = sources.map((source, index) => {
     const force = projectOnAxes(source.force, axes);
     const rate = projectOnAxes(addScaled(source.rate, rateBias, -1), axes);
-    const isDisturbed = source.hasMotion && checkDisturbed(source, force, rate);
     // At a stop, a turning phone may be in the rider's hand, where no model of the bike holds.
     const handling = source.speedMps < MIN_RIDING_SPEED_MPS ? dot(rate, rate) : 0;
     const rateFloor = MIN_RATE_NOISE + HANDLING_RATE_NOISE * handling;
-    const forceFloor = MIN_FORCE_NOISE + HANDLING_FORCE_NOISE * handling;
+    const forceFloor = MIN_FORCE_NOISE + HANDLING_FORCE_NOISE * handling + source.slowForceNoise;
     return {
       source,
       force,
       rate,
-      isDisturbed,
-      isMeasured: source.hasMotion && !isDisturbed,
+      isDisturbed: false,
+      isMeasured: source.hasMotion && !isAtMountChange(source.index),
       rollNoise: rollNoise[index] + rateFloor,
       turnNoise: turnNoise[index] + rateFloor,
       forwardNoise: forwardNoise[index] + forceFloor,
       lateralNoise: lateralNoise[index] + forceFloor,
     };
   });
-  extendHandling(motion.blocks);
+  markDisturbedBlocks(motion.blocks);
   motion.blocks.forEach((_, index) => substituteReadings(motion, index));
   addBridgingNoise(motion, input.emptyRanges);
   return motion;
@@ -132,36 +131,6 @@ function measureNoise(values) {
   }
   densities.fill(densities[wholeBlockCount - 1] ?? 0, wholeBlockCount);
   return computeMovingAverage(densities, NOISE_RADIUS_BLOCKS);
-}
-
-/** True when no upright or leaning bike gives these readings: the phone is handled, or fell. */
-function checkDisturbed(source, force, rate) {
-  const isStopped = source.hasGnss && source.speedMps < MIN_RIDING_SPEED_MPS;
-  const maxTiltMps2 = GRAVITY_MPS2 * (isStopped ? MAX_STOPPED_TILT_SINE : MAX_RIDING_TILT_SINE);
-  const hasCourse = source.hasGnss && source.speedMps > 2 * MIN_RIDING_SPEED_MPS;
-  const yawRateError = rate.z - source.turnRate * Math.cos(source.leanRad);
-  const forwardGravity = force.x - source.forwardMps2;
-  // A car has a large lateral force and level gravity, and a leaning bike the reverse.
-  const leftGravity = Math.min(Math.abs(force.y), Math.abs(force.y - source.speedMps * rate.z));
-  return (
-    force.z < -0.2 * GRAVITY_MPS2 ||
-    getNorm(rate) > MAX_RIDING_RATE_RAD_PER_S ||
-    (hasCourse && Math.abs(yawRateError) > MAX_YAW_RATE_ERROR_RAD_PER_S) ||
-    forwardGravity ** 2 + leftGravity ** 2 > maxTiltMps2 ** 2
-  );
-}
-
-/** A handled phone passes through its mounted orientation now and then, and is still handled. */
-function extendHandling(blocks) {
-  for (const { start, end } of findRanges(blocks.length, index => blocks[index].isDisturbed)) {
-    const nearby = blocks.slice(
-      Math.max(0, start - HANDLING_MARGIN_BLOCKS),
-      end + HANDLING_MARGIN_BLOCKS,
-    );
-    for (const block of nearby.filter(({ source }) => source.speedMps < MIN_RIDING_SPEED_MPS)) {
-      block.isMeasured = false;
-    }
-  }
 }
 
 function substituteReadings({ force, rate, blocks }, index) {

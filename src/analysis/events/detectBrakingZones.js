@@ -15,6 +15,7 @@ const MIN_DIP_DECELERATION_G = 0.15;
 const MAX_DIP_SAMPLES = 15;
 /** The peak is a mean over this many samples to each side per m/s²·√s of noise. */
 const PEAK_RADIUS_PER_NOISE = 10;
+const MAX_PEAK_RADIUS = 5;
 /** No road tire decelerates harder: beyond this it is a crash or a GNSS fault. */
 const MAX_DECELERATION_G = 1.8;
 /** Under vibration, a zone's loss of speed must exceed the minimum by this many deviations. */
@@ -67,7 +68,8 @@ function getMinDipG(forwardNoise) {
 function measurePeakG(accelerationG, { start, end }, forwardNoise) {
   const radius = Math.min(
     Math.floor(PEAK_RADIUS_PER_NOISE * Math.sqrt(forwardNoise)),
-    (end - start) >> 2,
+    Math.floor((end - start) / 4),
+    MAX_PEAK_RADIUS,
   );
   const averages = computeMovingAverage(accelerationG.subarray(start, end), radius);
   return -averages.reduce((min, value) => Math.min(min, value));

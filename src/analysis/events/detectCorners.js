@@ -1,11 +1,12 @@
 import { DEGREES_PER_RADIAN, wrapDegrees } from '../../geo/geodesy';
-import { INTERVAL_MS, INTERVAL_S } from '../constants';
+import { GRAVITY_MPS2, INTERVAL_MS, INTERVAL_S } from '../constants';
 import { interpolateAt, interpolateCrossing } from '../math/filters';
 import { countFlags, mergeRanges } from '../math/ranges';
 import { NO_RIDING_LEAN_MASK, SERIES_FLAGS } from '../seriesFlags';
 import {
   CORNER_LEAN_DEG,
   MIN_CORNER_DURATION_MS,
+  MIN_RIDING_SPEED_MPS,
   THROTTLE_ON_ACCELERATION_G,
   TURN_IN_RATE_DEG_PER_S,
 } from '../thresholds';
@@ -18,8 +19,9 @@ const MIN_DIP_LEAN_DEG = 7;
 const MAX_DIP_SAMPLES = 30;
 const MAX_TURN_IN_LEAD_SAMPLES = 20;
 const PATH_POINT_COUNT = 9;
-/** A bike that leans by 10° for 1.5 s turns by more than this at any speed; wind does not turn it. */
-const MIN_HEADING_CHANGE_DEG = 1;
+/** A corner turns the bike by at least this share of what its lean implies; wind does not. */
+const MIN_TURN_SHARE = 0.35;
+const TURN_STRIDE = 5;
 
 /**
  * @param {Float32Array} heading Per sample, rad, counter-clockwise from north and unwrapped.
@@ -55,12 +57,24 @@ function findSpans(series) {
   });
 }
 
-function isCorner({ flags }, heading, span) {
-  const unreliableCount = countFlags(flags, span, NO_RIDING_LEAN_MASK);
+function isCorner(series, heading, span) {
+  const unreliableCount = countFlags(series.flags, span, NO_RIDING_LEAN_MASK);
   const reliableMs = (span.endPosition - span.startPosition - unreliableCount) * INTERVAL_MS;
   return (
-    reliableMs >= MIN_CORNER_DURATION_MS && getTurnDeg(heading, span) >= MIN_HEADING_CHANGE_DEG
+    reliableMs >= MIN_CORNER_DURATION_MS &&
+    getTurnDeg(heading, span) >= MIN_TURN_SHARE * getImpliedTurnDeg(series, span)
   );
+}
+
+/** ∫ g·tan(lean)/v dt: the change of heading that keeps the bike balanced. */
+function getImpliedTurnDeg({ speedMps }, { start, end, getLean }) {
+  let turnRad = 0;
+  for (let index = start; index < end; index += TURN_STRIDE) {
+    const lateralMps2 = GRAVITY_MPS2 * Math.tan(getLean(index) / DEGREES_PER_RADIAN);
+    const durationS = Math.min(TURN_STRIDE, end - index) * INTERVAL_S;
+    turnRad += (lateralMps2 * durationS) / Math.max(MIN_RIDING_SPEED_MPS, speedMps[index]);
+  }
+  return turnRad * DEGREES_PER_RADIAN;
 }
 
 /** The change of heading towards the side of the lean. */

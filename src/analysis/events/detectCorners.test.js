@@ -29,6 +29,17 @@ test.each([
   expect(detect({ lean })).toHaveLength(expectedCount);
 });
 
+test('finds no corner in a lean that hardly turns the bike, as in a crosswind', () => {
+  const { series, heading } = buildAnalysisSeries({ lean: RIGHT_BEND });
+
+  const corners = detectCorners(
+    series,
+    heading.map(headingRad => headingRad / 5),
+  );
+
+  expect(corners).toEqual([]);
+});
+
 test('puts turn-in where the lean rate exceeds 10°/s', () => {
   expect(detect({ lean: RIGHT_BEND })[0].turnInT).toBeCloseTo(5000, -2);
 });

@@ -27,6 +27,8 @@ const LANDING_SHARE = 0.6;
 const MAX_WHEELIE_SAMPLES = 600;
 /** In a turn, any gyroscope error in the large rate about y looks like pitch. */
 const MAX_MEAN_LEAN_DEG = 15;
+/** Steering and an error of lean both pitch the phone in a turn, by less than this share of it. */
+const MAX_TURN_SHARE = 0.5;
 /** An edge is the road's when the change of slope explains more than this share of it. */
 const MAX_ROAD_SHARE = 0.5;
 /** Without an accelerometer, an edge must be faster than any change of slope. */
@@ -100,7 +102,9 @@ function findLanding(context, getPitch, lift) {
 /** True when the bike pitched against the road over `edge`, not with it. */
 function isWheelEdge(context, getPitch, edge) {
   const changeDeg = getPitch(edge.end) - getPitch(edge.start);
-  if (Math.abs(changeDeg) < MIN_LIFT_DEG) {
+  const { heading } = context.attitude;
+  const turnDeg = Math.abs(heading[edge.end] - heading[edge.start]) * DEGREES_PER_RADIAN;
+  if (Math.abs(changeDeg) < Math.max(MIN_LIFT_DEG, MAX_TURN_SHARE * turnDeg)) {
     return false;
   }
   const blocks = context.input.blocks.slice(

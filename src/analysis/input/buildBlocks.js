@@ -20,6 +20,7 @@ const MAX_LATERAL_MPS2 = 2 * GRAVITY_MPS2;
  * @property {number} leanRate rad/s.
  * @property {boolean} hasMotion Set by `assessSensors`.
  * @property {boolean} isForcePlausible Set by `assessSensors`.
+ * @property {number} slowForceNoise (m/s²)²·s. Set by `assessSensors`.
  */
 
 /** @returns {Block[]} `input.fixes` must be aligned to the motion clock and have speeds. */
@@ -47,6 +48,7 @@ export function buildBlocks({ startT, length, force, rate, fixes }) {
       leanRate: 0,
       hasMotion: true,
       isForcePlausible: true,
+      slowForceNoise: 0,
     });
     start = end;
   }

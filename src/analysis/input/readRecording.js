@@ -1,4 +1,5 @@
 import { INTERVAL_MS } from '../constants';
+import { removeSpikes } from '../math/filters';
 import { uniteRanges } from '../math/ranges';
 import { clamp } from '../math/statistics';
 import { MIN_GPS_GAP_MS } from '../thresholds';
@@ -8,6 +9,8 @@ import { readFixes, validateFixes } from './validateFixes';
 
 const MAX_FORCE_MPS2 = 160;
 const MAX_RATE_RAD_PER_S = 35;
+/** No bike turns this much faster for one bin only: one corrupt sample does. */
+const MIN_SPIKE_RAD_PER_S = 1.5;
 
 /**
  * Validates a recording and resamples its motion to one grid, limited to `crop`.
@@ -50,6 +53,7 @@ export async function readRecording(recording, crop, reportProgress) {
 
   const force = extractBins(forceMeans, firstIndex, length);
   const rate = extractBins(rateMeans, firstIndex, length);
+  [rate.x, rate.y, rate.z].forEach(values => removeSpikes(values, MIN_SPIKE_RAD_PER_S));
   const emptyRanges = uniteRanges([...force.emptyRanges, ...rate.emptyRanges]);
   const marginMs = crop ? 0 : MIN_GPS_GAP_MS;
   const fixes = recordedFixes.filter(

@@ -8,7 +8,8 @@ const MIN_FIX_INTERVAL_MS = 750;
 const MAX_NEIGHBOR_INTERVAL_MS = 5000;
 /** A run of fixes that no other fix connects to is stale or wrong up to this length. */
 const MAX_STRAY_RUN_LENGTH = 4;
-const MAX_FIRST_FIX_LEAD_MS = 10000;
+/** A first fix that leads the steady stream by more than this came from the receiver's cache. */
+const MAX_FIRST_FIX_LEAD_MS = 3000;
 const POSITION_TOLERANCE_M = 30;
 const SPEED_OUTLIER_MPS = 3;
 const MAX_STEADY_SPEED_RANGE_MPS = 25;

@@ -34,6 +34,21 @@ export function smoothPreservingPeaks(values) {
   return smoothed;
 }
 
+/** Interpolates, in place, each value that is more than `minHeight` beyond both its neighbours. */
+export function removeSpikes(values, minHeight) {
+  let previous = values[0];
+  for (let index = 1, last = values.length - 1; index < last; index++) {
+    const rise = values[index] - previous;
+    previous += rise;
+    if (rise > minHeight || rise < -minHeight) {
+      const fall = previous - values[index + 1];
+      if (Math.sign(rise) * fall > minHeight) {
+        values[index] = previous -= (rise + fall) / 2;
+      }
+    }
+  }
+}
+
 /** Fractional index in [`index`, `index` + 1] at which `getValue` crosses `level`. */
 export function interpolateCrossing(getValue, index, level) {
   const fraction = (level - getValue(index)) / (getValue(index + 1) - getValue(index));

@@ -13,8 +13,9 @@ const MAX_VERIFICATION_BLOCKS = 180;
 const MAX_TRANSIENT_BLOCKS = 60;
 const MOUNT_MOVED_ANGLE_RAD = MOUNT_MOVED_ANGLE_DEG * RADIANS_PER_DEGREE;
 const PITCH_SCORE_WEIGHT = 0.7;
-/** A smaller roll is not recalibrated: a steady crosswind leans a bike by as much. */
 const MIN_CHANGE_ANGLE_RAD = 4 * RADIANS_PER_DEGREE;
+/** A smaller roll is not recalibrated: a steady crosswind leans a bike by as much. */
+const MIN_ROLL_RAD = 3 * RADIANS_PER_DEGREE;
 
 /**
  * Finds where the phone turned in its mount. It compares the calibrations of the 30 s of riding
@@ -74,12 +75,12 @@ export function detectMountChanges(ridingBlocks, fitRange) {
     return {
       ...locateMountChange(ridingBlocks, { position, ...fits }, radius),
       isMountMoved: angleRad > MOUNT_MOVED_ANGLE_RAD,
-      isRolled: rollRad > MIN_CHANGE_ANGLE_RAD,
+      isRolled: rollRad > MIN_ROLL_RAD,
     };
   });
 }
 
-/** A long wheelie or hard braking pitches the phone and brings it back; a slipping mount does not. */
+/** A long wheelie raises the forward axis and brings it back; a slipping mount does not. */
 function isTransient(change, next) {
   const isClosePair = next?.position - change.position <= MAX_TRANSIENT_BLOCKS;
   if (!isClosePair || Math.min(change.angleRad, next.angleRad) <= MOUNT_MOVED_ANGLE_RAD) {
@@ -89,7 +90,7 @@ function isTransient(change, next) {
   const there = compareFits(before, after);
   const back = compareFits(before, next.fits.after);
   return (
-    Math.abs(there.pitchRad) > 2 * Math.max(Math.abs(there.roll.value), Math.abs(back.pitchRad)) &&
+    -there.pitchRad > 2 * Math.max(Math.abs(there.roll.value), Math.abs(back.pitchRad)) &&
     getSignificantAngle([back.roll, back.yaw]) < MOUNT_MOVED_ANGLE_RAD
   );
 }
@@ -97,7 +98,7 @@ function isTransient(change, next) {
 /** Index of the smallest change that neither earns a note nor affects the lean, or -1. */
 function findWeakest(changes) {
   const getWeakness = ({ angleRad, rollRad }) =>
-    angleRad > MOUNT_MOVED_ANGLE_RAD || (angleRad > 0 && rollRad > MIN_CHANGE_ANGLE_RAD)
+    angleRad > MOUNT_MOVED_ANGLE_RAD || (angleRad > 0 && rollRad > MIN_ROLL_RAD)
       ? -Infinity
       : -angleRad;
   const range = { start: 0, end: changes.length };

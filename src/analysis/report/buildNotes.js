@@ -39,6 +39,17 @@ export function buildNotes(series, spans, firmMount) {
     .map((note, id) => ({ id, ...note }));
 }
 
+/** Adds 'lean' to the corner's `unreliable` when a note affects the lean at its apex. */
+export function flagNotedLean(corner, notes) {
+  const { apexT, unreliable } = corner;
+  const isNoted = notes.some(
+    note => note.affects.includes('lean') && apexT >= note.startT && apexT <= note.endT,
+  );
+  return isNoted && !unreliable.includes('lean')
+    ? { ...corner, unreliable: ['lean', ...unreliable] }
+    : corner;
+}
+
 function joinSensorGaps({ startT, intervalMs, length }, { sensorGaps, recorderGaps }) {
   const recorded = recorderGaps
     .map(gap => ({

@@ -11,6 +11,7 @@ const { GPS_GAP, SENSOR_GAP, LEAN_UNRELIABLE, NOT_RIDING } = SERIES_FLAGS;
 
 /** Samples around a fall or a handled phone that are unreliable too. */
 const DISTURBANCE_MARGIN = 20;
+const MIN_HANDLING_SAMPLES = 30;
 /** Farther than this from a fix, the dead-reckoned speed no longer supports a lean. */
 const MAX_DEAD_RECKONING_SAMPLES = 600;
 /** Forward-force noise, in (m/s²)²·s, above which acceleration needs the longer filter. */
@@ -94,7 +95,12 @@ function flagSpans(flags, { gpsGaps, sensorGaps, uncalibratedRanges }, disturbed
     const reach = isOpen ? MAX_DEAD_RECKONING_SAMPLES / 6 : MAX_DEAD_RECKONING_SAMPLES;
     const start = range.start === 0 ? 0 : range.start + reach;
     const end = range.end === flags.length ? range.end : range.end - reach;
-    setFlags(flags, { start, end }, LEAN_UNRELIABLE);
+    // Dead reckoning does not survive a handled phone.
+    const isHandled = disturbedRanges.some(
+      other =>
+        Math.min(other.end, range.end) - Math.max(other.start, range.start) >= MIN_HANDLING_SAMPLES,
+    );
+    setFlags(flags, isHandled ? range : { start, end }, LEAN_UNRELIABLE);
   }
   for (const range of sensorGaps) {
     // The filter replaces whole blocks.
