@@ -149,6 +149,21 @@ describe('a handlebar mount in 6 m hairpins at 18 km/h', () => {
   });
 });
 
+test.each([6, 8, 9])('finds a wheelie at %i s as a descent turns into a climb', async startS => {
+  const events = [{ type: 'wheelie', startS, durationS: 4, pitchDeg: 9 }];
+
+  const { analysis } = await analyzeScenario({
+    sections: [
+      ...WARM_UP_SECTIONS,
+      createStraight(10, { speedMps: 14, gradePct: -10, events }),
+      createStraight(15, { speedMps: 14, gradePct: 12 }),
+    ],
+  });
+
+  expect(analysis.wheelies).toHaveLength(1);
+  expect(Math.abs(analysis.wheelies[0].peakPitchDeg - 9)).toBeLessThan(2);
+});
+
 test('flags the lean of corners under a low calibration', async () => {
   const { analysis } = await analyzeScenario({
     sections: [1, 2, 3, 4].flatMap(() => [createBend('left', 30, 9), createBend('right', 30, 9)]),

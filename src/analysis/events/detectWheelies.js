@@ -20,8 +20,9 @@ const MIN_PEAK_Z_SCORE = 7;
 /** Below this many, the accelerometer must show this share of the tilt too. */
 const UNCONFIRMED_PEAK_Z_SCORE = 18;
 const MIN_CONFIRMED_SHARE = 0.3;
-/** An edge ends where the pitch changes more slowly than this. */
+/** An edge ends where the pitch rate falls below this, or below this share of its peak. */
 const MIN_EDGE_RATE_DEG_PER_S = 2;
+const MIN_EDGE_RATE_SHARE = 0.25;
 /** The wheel is coming down once the pitch has lost this share of its gain. */
 const LANDING_SHARE = 0.6;
 const MAX_WHEELIE_SAMPLES = 600;
@@ -77,10 +78,11 @@ function findEdge({ interval }, getPitch, range, sign) {
   const getRate = index => (sign * (getPitch(index + 2) - getPitch(index - 2))) / (4 * INTERVAL_S);
   let start = findMaxIndex(range, getRate);
   let end = start + 1;
-  while (start > interval.start + 2 && getRate(start) > MIN_EDGE_RATE_DEG_PER_S) {
+  const minRate = Math.max(MIN_EDGE_RATE_DEG_PER_S, MIN_EDGE_RATE_SHARE * getRate(start));
+  while (start > interval.start + 2 && getRate(start) > minRate) {
     start--;
   }
-  while (end < interval.end - 3 && getRate(end) > MIN_EDGE_RATE_DEG_PER_S) {
+  while (end < interval.end - 3 && getRate(end) > minRate) {
     end++;
   }
   return { start, end };
@@ -90,10 +92,16 @@ function findLanding(context, getPitch, lift) {
   const baseDeg = getPitch(lift.start);
   const lastIndex = Math.min(context.interval.end - 4, lift.start + MAX_WHEELIE_SAMPLES);
   let peakDeg = getPitch(lift.end);
+  const minDropDeg = LANDING_SHARE * (peakDeg - baseDeg);
   for (let index = lift.end; index < lastIndex; index++) {
     peakDeg = Math.max(peakDeg, getPitch(index));
     if (peakDeg - getPitch(index) > LANDING_SHARE * (peakDeg - baseDeg)) {
       return findEdge(context, getPitch, { start: index - 1, end: index + 1 }, -1);
+    }
+    // On a road that steepens meanwhile the pitch stays high, but the landing still drops it fast.
+    const start = Math.max(lift.end, index - LIFT_SAMPLES);
+    if (getPitch(start) - getPitch(index) > minDropDeg) {
+      return findEdge(context, getPitch, { start, end: index + 1 }, -1);
     }
   }
   return null;

@@ -22,6 +22,8 @@ const CORRELATION_FACTOR = 2;
 /** The least error of one block's tilt: a stuck accelerometer leaves no residual. */
 const BLOCK_TILT_VARIANCE = RADIANS_PER_DEGREE ** 2;
 const CUE_MODEL_VARIANCE = RADIANS_PER_DEGREE ** 2;
+/** The error of a cue from one block. A fit to a few manoeuvres hides it from the residuals. */
+const CUE_BLOCK_VARIANCE = (10 * RADIANS_PER_DEGREE) ** 2;
 
 /**
  * @typedef {object} MountFit
@@ -133,7 +135,9 @@ function readForwardCue(fit, up) {
   }
   const { forward, left } = createAxes(up, coefficient);
   const getVariance = axis =>
-    fit.getVariance(FORWARD_REGRESSOR, axis) / length ** 2 + CUE_MODEL_VARIANCE;
+    fit.getVariance(FORWARD_REGRESSOR, axis) / length ** 2 +
+    CUE_MODEL_VARIANCE +
+    CUE_BLOCK_VARIANCE / fit.weight;
   const yawVariance = getVariance(left);
   if (yawVariance > MAX_CUE_VARIANCE) {
     return null;
@@ -156,6 +160,7 @@ function fitVector(moments, ridges) {
     z: matrix[row][first + 2],
   });
   return {
+    weight: moments[0],
     getCoefficient: readRow,
     /** Variance of a coefficient along the unit vector `axis`. */
     getVariance(regressor, axis) {
