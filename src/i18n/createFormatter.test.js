@@ -1,5 +1,7 @@
 import { createFormatter, resolveUnits } from './createFormatter';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 test.each([
   ['metric', 'formatSpeed', 25, '90 km/h'],
   ['imperial', 'formatSpeed', 26.8224, '60 mph'],
@@ -13,7 +15,9 @@ test.each([
   ['metric', 'formatDuration', 7500, '2 h 05'],
   ['metric', 'formatBytes', 2.5e9, '2.5 GB'],
 ])('%s %s(%d) reads "%s"', (units, methodName, value, expectedText) => {
-  expect(createFormatter(units)[methodName](value).text).toBe(expectedText);
+  expect(createFormatter(units)[methodName](value).text).toBe(
+    expectedText.replaceAll(' ', NO_BREAK_SPACE),
+  );
 });
 
 test('shows hours on the clock only from the first hour', () => {
