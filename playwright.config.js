@@ -23,14 +23,14 @@ module.exports = defineConfig({
     {
       command: 'npm run dev:preview',
       url: `${PREVIEW_ORIGIN}/status`,
-      reuseExistingServer: true,
+      reuseExistingServer: !process.env.CI,
       timeout: 120000,
     },
     {
       command: 'npm run dev:server -- --temporary',
       url: `${API_URL}/health`,
       env: { PORT: new URL(API_URL).port },
-      reuseExistingServer: true,
+      reuseExistingServer: !process.env.CI,
       gracefulShutdown: { signal: 'SIGTERM', timeout: 20000 },
       timeout: 600000,
     },
