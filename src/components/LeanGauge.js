@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse, Path } from 'react-native-svg';
@@ -20,6 +20,8 @@ const BIKE = { x: WIDTH / 2, y: 170, scale: 0.7 };
 export const LeanGauge = memo(function LeanGauge({ leftDeg, rightDeg }) {
   const { t } = useTranslation();
   const { formatAngle } = useFormatter();
+  // The bikes are several hundred SVG nodes. They mount after the screen, so its transition can start.
+  const hasBikes = useDeferredValue(true, false);
   const left = formatAngle(leftDeg);
   const right = formatAngle(rightDeg);
 
@@ -42,9 +44,13 @@ export const LeanGauge = memo(function LeanGauge({ leftDeg, rightDeg }) {
           />
         ))}
         <Ellipse cx={BIKE.x} cy={BIKE.y} rx={34} ry={4} fill={sceneColors.shadow} opacity={0.35} />
-        <SvgBike {...BIKE} leanDeg={-leftDeg} opacity={0.2} />
-        <SvgBike {...BIKE} leanDeg={rightDeg} opacity={0.2} />
-        <SvgBike {...BIKE} />
+        {hasBikes && (
+          <>
+            <SvgBike {...BIKE} leanDeg={-leftDeg} opacity={0.2} />
+            <SvgBike {...BIKE} leanDeg={rightDeg} opacity={0.2} />
+            <SvgBike {...BIKE} />
+          </>
+        )}
       </Svg>
       <View style={styles.values}>
         <Stat label={t('common.stats.maxLeft')} value={left} />

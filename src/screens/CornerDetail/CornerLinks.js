@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Disc from 'lucide-react-native/icons/disc-2';
 import GitCompare from 'lucide-react-native/icons/git-compare-arrows';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -9,7 +10,7 @@ import { darkColors, metricColors } from '../../theme/colors';
 import { getDurationS, markEstimate } from '../EventDetail/eventText';
 
 /** Both rows are always present, so the scroll position holds while paging. */
-export function CornerLinks({ ride, corner, brakingZone, segment }) {
+export const CornerLinks = memo(function CornerLinks({ ride, corner, brakingZone, segment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const otherPassCount = segment ? segment.passCount - 1 : 0;
@@ -46,7 +47,7 @@ export function CornerLinks({ ride, corner, brakingZone, segment }) {
       />
     </ListGroup>
   );
-}
+});
 
 function getMatchState(ride, corner, segment) {
   if (segment) {

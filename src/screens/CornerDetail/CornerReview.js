@@ -1,21 +1,18 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCornerSegment } from '../../data/segments';
-import { useFormatter } from '../../data/settings';
 import { mapColors, metricColors } from '../../theme/colors';
-import { defineLeanChart, defineSpeedChart } from '../EventDetail/chartDefinitions';
-import { EventCharts } from '../EventDetail/EventCharts';
 import { EventMap } from '../EventDetail/EventMap';
-import { EventSummary } from '../EventDetail/EventSummary';
 import { useChartCursor } from '../EventDetail/useChartCursor';
+import { CornerCharts } from './CornerCharts';
 import { CornerLinks } from './CornerLinks';
-import { describeCorner } from './describeCorner';
+import { CornerSummary } from './CornerSummary';
 import { useBestPassLines } from './useBestPassLines';
 
+/** Its parts are memoised, because it renders at each step of loading the segment and its best pass. */
 export const CornerReview = memo(function CornerReview({ page }) {
   const { ride, events, event: corner, series } = page;
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const cursor = useChartCursor(series);
   const segment = useCornerSegment(ride.id, ride.isSample ? undefined : corner);
   const bestLines = useBestPassLines(page, segment?.bestPass);
@@ -25,7 +22,6 @@ export const CornerReview = memo(function CornerReview({ page }) {
   );
   const moments = useMemo(() => listMoments(corner, t), [corner, t]);
   const brakingZone = events.brakingZones[corner.brakingZoneId];
-  const { formatAngle, formatSpeed } = formatter;
 
   return (
     <>
@@ -38,37 +34,13 @@ export const CornerReview = memo(function CornerReview({ page }) {
           points: moments.map(moment => moment.label).join(', '),
         })}
       />
-      <EventSummary
-        stats={[
-          {
-            label: t('review.corner.maxLean'),
-            value: formatAngle(corner.maxLeanDeg),
-            signals: ['lean'],
-          },
-          {
-            label: t('review.corner.entry'),
-            ...formatSpeed(corner.entrySpeed),
-            signals: ['speed'],
-          },
-          { label: t('review.corner.apex'), ...formatSpeed(corner.apexSpeed), signals: ['speed'] },
-          { label: t('review.corner.exit'), ...formatSpeed(corner.exitSpeed), signals: ['speed'] },
-        ]}
-        sentence={describeCorner(corner, brakingZone, formatter)}
-        unreliable={corner.unreliable}
-      />
-      <EventCharts
+      <CornerSummary corner={corner} brakingZone={brakingZone} />
+      <CornerCharts
+        corner={corner}
+        brakingZone={brakingZone}
         series={series}
-        charts={defineCharts({ corner, series, bestLines }, formatter, t)}
+        bestLines={bestLines}
         moments={moments}
-        highlight={
-          brakingZone && {
-            startT: brakingZone.startT,
-            endT: brakingZone.endT,
-            color: metricColors.braking,
-            label: t('review.corner.braking'),
-          }
-        }
-        referenceLabel={bestLines && t('review.corner.best')}
         cursor={cursor}
       />
       <CornerLinks ride={ride} corner={corner} brakingZone={brakingZone} segment={segment} />
@@ -82,31 +54,4 @@ function listMoments({ turnInT, apexT, throttleOnT }, t) {
     { timestampMs: apexT, label: t('review.corner.apex'), color: metricColors.lean },
     { timestampMs: throttleOnT, label: t('review.corner.throttle'), color: metricColors.throttle },
   ].filter(moment => moment.timestampMs !== null);
-}
-
-function defineCharts({ corner, series, bestLines }, formatter, t) {
-  const { formatAngle, formatSeconds, formatSpeed } = formatter;
-  const mentionBest = summary =>
-    bestLines ? t('review.corner.bestSummary', { summary }) : summary;
-  const leanSummary = t('review.corner.leanSummary', {
-    angle: formatAngle(corner.maxLeanDeg),
-    duration: formatSeconds((corner.apexT - corner.turnInT) / 1000).text,
-  });
-  const speedSummary = t('review.corner.speedSummary', {
-    entry: formatSpeed(corner.entrySpeed).text,
-    apex: formatSpeed(corner.apexSpeed).text,
-    exit: formatSpeed(corner.exitSpeed).text,
-  });
-  return [
-    defineLeanChart({
-      series,
-      direction: corner.direction,
-      referenceDeg: bestLines?.leanDeg,
-      summary: mentionBest(leanSummary),
-    }),
-    defineSpeedChart(
-      { series, referenceMps: bestLines?.speedMps, summary: mentionBest(speedSummary) },
-      formatter,
-    ),
-  ];
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 /**
@@ -14,5 +14,8 @@ export function useChartCursor(series) {
     position.set(index === null ? null : { lat: series.lat[index], lon: series.lon[index] });
   }, [position, series, index]);
 
-  return { index, position, setIndex: nextIndex => setSelection({ series, index: nextIndex }) };
+  return useMemo(
+    () => ({ index, position, setIndex: nextIndex => setSelection({ series, index: nextIndex }) }),
+    [index, position, series],
+  );
 }
