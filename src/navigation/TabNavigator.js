@@ -4,37 +4,17 @@ import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings-2';
 import Users from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
+import { TAB_ROUTES } from './routes';
 import { ScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
-// As in routes.js, each screen is loaded when it is first opened.
 const TABS = [
-  {
-    name: 'Rides',
-    getComponent: () => require('../screens/RideListScreen').RideListScreen,
-    titleKey: 'common.tabs.rides',
-    icon: Route,
-  },
-  {
-    name: 'Corners',
-    getComponent: () => require('../screens/SegmentListScreen').SegmentListScreen,
-    titleKey: 'common.tabs.corners',
-    icon: CornerUpRight,
-  },
-  {
-    name: 'Friends',
-    getComponent: () => require('../screens/FriendsScreen').FriendsScreen,
-    titleKey: 'common.tabs.friends',
-    icon: Users,
-  },
-  {
-    name: 'Settings',
-    getComponent: () => require('../screens/SettingsScreen').SettingsScreen,
-    titleKey: 'common.tabs.settings',
-    icon: Settings,
-  },
+  { name: 'Rides', titleKey: 'common.tabs.rides', icon: Route },
+  { name: 'Corners', titleKey: 'common.tabs.corners', icon: CornerUpRight },
+  { name: 'Friends', titleKey: 'common.tabs.friends', icon: Users },
+  { name: 'Settings', titleKey: 'common.tabs.settings', icon: Settings },
 ];
 
 const renderTabBar = props => <TabBar {...props} />;
@@ -48,11 +28,11 @@ export function TabNavigator() {
       screenLayout={renderLayout}
       screenOptions={{ headerShown: false }}
     >
-      {TABS.map(({ name, getComponent, titleKey, icon }) => (
+      {TABS.map(({ name, titleKey, icon }) => (
         <Tab.Screen
           key={name}
           name={name}
-          getComponent={getComponent}
+          getComponent={TAB_ROUTES[name].getComponent}
           options={{ title: t(titleKey), tabBarIcon: icon }}
         />
       ))}

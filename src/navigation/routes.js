@@ -85,3 +85,10 @@ export const ROUTES = {
 export const ONBOARDING_ROUTE = {
   getComponent: () => require('../screens/OnboardingScreen').OnboardingScreen,
 };
+
+export const TAB_ROUTES = {
+  Rides: { getComponent: () => require('../screens/RideListScreen').RideListScreen },
+  Corners: { getComponent: () => require('../screens/SegmentListScreen').SegmentListScreen },
+  Friends: { getComponent: () => require('../screens/FriendsScreen').FriendsScreen },
+  Settings: { getComponent: () => require('../screens/SettingsScreen').SettingsScreen },
+};
