@@ -4,16 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RideTrackMap } from '../../components/RideTrackMap';
 import { Stat, StatRow } from '../../components/Stat';
+import { useLayoutSize } from '../../components/useLayoutSize';
 import { useRideOverview } from '../../data/rideAnalysis';
 import { useFormatter } from '../../data/settings';
 import { darkColors } from '../../theme/colors';
 import { radii } from '../../theme/dimensions';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 
+// In a narrower card, a time such as 10:00 would push the lean onto a second row.
+const MIN_LARGE_STATS_WIDTH = 365;
+
 export const HeroRide = memo(function HeroRide({ ride }) {
   const { t } = useTranslation();
   const { formatAngle, formatDate, formatDistance, formatDuration } = useFormatter();
   const overview = useRideOverview(ride.id);
+  const [size, handleLayout] = useLayoutSize();
+  const isNarrow = size?.width < MIN_LARGE_STATS_WIDTH;
   const date = formatDate(ride.startedAt, 'long');
   const leanPair = t('rides.leanPair', {
     left: formatAngle(ride.maxLeanLeftDeg),
@@ -22,7 +28,7 @@ export const HeroRide = memo(function HeroRide({ ride }) {
 
   return (
     <ThemeProvider isAlwaysDark>
-      <View style={styles.hero}>
+      <View onLayout={handleLayout} style={styles.hero}>
         <RideTrackMap
           ride={ride}
           track={overview.data?.track}
@@ -39,9 +45,17 @@ export const HeroRide = memo(function HeroRide({ ride }) {
             </AppText>
           </View>
           <StatRow>
-            <Stat label={t('common.stats.distance')} {...formatDistance(ride.distanceM)} />
-            <Stat label={t('common.stats.time')} {...formatDuration(ride.durationS)} />
-            <Stat label={t('rides.leanBothSides')} value={leanPair} />
+            <Stat
+              isSmall={isNarrow}
+              label={t('common.stats.distance')}
+              {...formatDistance(ride.distanceM)}
+            />
+            <Stat
+              isSmall={isNarrow}
+              label={t('common.stats.time')}
+              {...formatDuration(ride.durationS)}
+            />
+            <Stat isSmall={isNarrow} label={t('rides.leanBothSides')} value={leanPair} />
           </StatRow>
         </View>
       </View>

@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
   side: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   mirrored: { flexDirection: 'row-reverse' },
   bar: { height: 12, minWidth: 3, borderRadius: 4 },
-  time: { minWidth: 50, fontVariant: ['tabular-nums'] },
+  time: { minWidth: 58, fontVariant: ['tabular-nums'] },
   rightTime: { textAlign: 'right' },
 });
