@@ -9,7 +9,7 @@ const [OFFSET, IMBALANCE, STEERING, ROLL_LEVER, YAW_LEVER, ROLL_LAG] = [0, 1, 2,
 const LATERAL_FORCE = 6;
 const PRIOR_MEANS = [0, -0.1, 0, -0.6, 0.7, 0];
 const PRIOR_DEVIATIONS = [0.1, 0.5, 0.4, 0.5, 0.7, 1.5];
-const MAX_FIT_BLOCK_COUNT = 900;
+const MAX_FIT_BLOCK_COUNT = 600;
 /** A car's imbalance is 1: all of its centripetal force is lateral. */
 const MAX_TWO_WHEELER_IMBALANCE = 0.4;
 

@@ -12,7 +12,7 @@ const MAX_PITCH_EVIDENCE = 4;
 
 /** Changes over this many blocks are the gyroscope's, whatever the filter's slow corrections are. */
 const DIFFERENCE_BLOCKS = 3;
-const MAX_ROW_COUNT = 450;
+const MAX_ROW_COUNT = 360;
 const MIN_ROW_COUNT = 20;
 const MIN_FIT_SPEED_MPS = 4;
 /** Overlapping differences have correlated residuals. */
