@@ -32,6 +32,8 @@ function renderRoute(name, { getComponent, isDark = false, options }) {
   );
 }
 
+const onboardingScreen = renderRoute('Onboarding', ONBOARDING_ROUTE);
+
 export function RootNavigator({ initialState }) {
   const { isDark } = useTheme();
   const { onboardingCompleted } = useSettings();
@@ -54,7 +56,7 @@ export function RootNavigator({ initialState }) {
             {Object.entries(ROUTES).map(([name, route]) => renderRoute(name, route))}
           </>
         ) : (
-          renderRoute('Onboarding', ONBOARDING_ROUTE)
+          onboardingScreen
         )}
       </Stack.Navigator>
     </NavigationContainer>
