@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { i18n } from '../i18n/i18n';
 import { getSampleRide, SAMPLE_RIDE_ID } from '../storage/sampleRide';
@@ -16,10 +16,9 @@ export const loadRides = () => async (dispatch, _, services) => {
   await services.recorder.waitUntilSettled();
   const rides = await services.rideStore.listRides();
   // A ride whose metadata was lost is recovered without its name.
-  const namedRides = rides.map(ride => ({
-    ...ride,
-    name: ride.name || i18n.t('rides.recoveredName'),
-  }));
+  const namedRides = rides.map(ride =>
+    ride.name ? ride : { ...ride, name: i18n.t('rides.recoveredName') },
+  );
   dispatch(ridesSlice.actions.setRides(namedRides));
   dispatch(localApi.util.invalidateTags(['Rides']));
 };
@@ -41,10 +40,15 @@ export function useRides() {
   return useSelector(ridesSlice.selectSlice);
 }
 
+const selectRidesById = createSelector(
+  [ridesSlice.selectSlice],
+  rides => new Map(rides.map(ride => [ride.id, ride])),
+);
+
 /** A stored ride or the sample ride; undefined once it has been deleted. */
 export function useRide(rideId) {
   return useSelector(state =>
-    rideId === SAMPLE_RIDE_ID ? getSampleRide() : state.rides.find(ride => ride.id === rideId),
+    rideId === SAMPLE_RIDE_ID ? getSampleRide() : selectRidesById(state).get(rideId),
   );
 }
 

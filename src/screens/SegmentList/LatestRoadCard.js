@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RideMap } from '../../components/RideMap';
 import { Touchable } from '../../components/Touchable';
-import { useRideThumbnail } from '../../data/rideAnalysis';
+import { useRideOverview } from '../../data/rideAnalysis';
 import { useFormatter } from '../../data/settings';
 import { darkColors } from '../../theme/colors';
 import { radii } from '../../theme/dimensions';
@@ -20,7 +20,7 @@ export function LatestRoadCard({ segments, onPress }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { latestRideId, latestRideName, latestRideStartedAt } = segments[0];
-  const { data: roadSections } = useRideThumbnail(latestRideId);
+  const roadSections = useRideOverview(latestRideId).data?.track;
   const cornerTracks = useMemo(
     () => listLatestRideSegments(segments).map(buildSegmentTrack),
     [segments],
