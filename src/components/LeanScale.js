@@ -5,8 +5,8 @@ import { ARC_LABEL_ANGLES_DEG, buildArcPath, FULL_ARC_SEGMENTS, getArcPoint } fr
 
 export const ARC_WIDTH = 9;
 
-/** The unlit arc of a lean gauge and its labels, inside an Svg. */
-export function LeanScale({ circle }) {
+/** The unlit arc of a lean gauge and its labels, inside an Svg that is drawn at `scale`. */
+export function LeanScale({ circle, scale = 1 }) {
   const path = FULL_ARC_SEGMENTS.map(({ startDeg, endDeg }) =>
     buildArcPath(circle, startDeg, endDeg),
   ).join('');
@@ -28,7 +28,7 @@ export function LeanScale({ circle }) {
             y={y + 4}
             textAnchor="middle"
             fontFamily={fonts.medium}
-            fontSize={11}
+            fontSize={11 / scale}
             fill={darkColors.secondaryText}
           >
             {String(Math.abs(angleDeg))}

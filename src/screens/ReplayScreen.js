@@ -48,7 +48,8 @@ function Player({ header, ride, overview, corners, corner, onCornerChange }) {
     [corner, overview],
   );
   const span = cornerSpan ?? overview.ride;
-  const playback = usePlayback(ride.id, span);
+  // A whole ride opens where it sets off, past the wait after Start.
+  const playback = usePlayback(ride.id, span, span.ridingStartT ?? span.startT);
   const { frame, seekTo, series, timeMs } = playback;
 
   function createSkipHandler(step, findCornerT) {

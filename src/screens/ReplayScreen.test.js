@@ -11,8 +11,22 @@ async function renderReplay(params) {
 
 const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+const seekTo = elapsedMs =>
+  fireEvent(screen.getByLabelText('Position in the replay'), 'valueChange', elapsedMs);
+
+test('opens a ride where it sets off', async () => {
+  await renderReplay();
+
+  await pressButton('Pause');
+  await advanceTime(100);
+
+  // The simulated rider waits for 8 s, then needs about a second to reach riding speed.
+  expect(screen.getByText(/^0:(09|10)$/)).toBeOnTheScreen();
+});
+
 test('plays a ride in real time', async () => {
   await renderReplay();
+  seekTo(0);
 
   await advanceTime(3500);
 
@@ -21,6 +35,7 @@ test('plays a ride in real time', async () => {
 
 test('plays four times as fast at 4×', async () => {
   await renderReplay();
+  seekTo(0);
 
   fireEvent.press(screen.getByRole('radio', { name: '4×' }));
   await advanceTime(2125);
@@ -30,6 +45,7 @@ test('plays four times as fast at 4×', async () => {
 
 test('holds its position while paused', async () => {
   await renderReplay();
+  seekTo(0);
 
   await pressButton('Pause');
   await advanceTime(3000);
@@ -40,7 +56,7 @@ test('holds its position while paused', async () => {
 test('plays on from a scrubbed position in another window', async () => {
   await renderReplay();
 
-  fireEvent(screen.getByLabelText('Position in the replay'), 'valueChange', 300000);
+  seekTo(300000);
 
   expect(await screen.findByText('5:02')).toBeOnTheScreen();
 });

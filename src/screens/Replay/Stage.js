@@ -47,7 +47,7 @@ export const Stage = memo(function Stage({ frame }) {
             viewBox={`0 0 ${STAGE.width} ${STAGE.height}`}
             style={StyleSheet.absoluteFill}
           >
-            <LeanScale circle={ARC_CIRCLE} />
+            <LeanScale circle={ARC_CIRCLE} scale={getFitScale(size)} />
           </Svg>
         </View>
       )}
@@ -56,9 +56,13 @@ export const Stage = memo(function Stage({ frame }) {
   );
 });
 
+function getFitScale({ width, height }) {
+  return Math.min(width / STAGE.width, height / STAGE.height);
+}
+
 /** Centres the stage in the canvas at the largest scale that fits, as an SVG viewBox does. */
 function getFitTransform({ width, height }) {
-  const scale = Math.min(width / STAGE.width, height / STAGE.height);
+  const scale = getFitScale({ width, height });
   return [
     { translateX: (width - scale * STAGE.width) / 2 },
     { translateY: (height - scale * STAGE.height) / 2 },

@@ -20,15 +20,15 @@ import {
 // After the app was in the background, playback continues rather than jumps.
 const MAX_FRAME_INTERVAL_MS = 250;
 
-/** The replay's clock over `span` (`{startT, endT}`). `timeMs` and `frame` change on the UI thread. */
-export function usePlayback(rideId, { startT, endT }) {
+/** The replay's clock over a span, from `initialT`. `timeMs` and `frame` change on the UI thread. */
+export function usePlayback(rideId, { startT, endT }, initialT) {
   const isFocused = useIsFocused();
   const [isPlaying, setIsPlaying] = useState(!useReducedMotion());
   const [rate, setRate] = useState(1);
-  const [windowIndex, setWindowIndex] = useState(Math.floor(startT / WINDOW_STEP_MS));
+  const [windowIndex, setWindowIndex] = useState(Math.floor(initialT / WINDOW_STEP_MS));
   const windowRange = useMemo(() => getWindowRange(windowIndex), [windowIndex]);
   const series = useRideSeries(rideId, windowRange);
-  const timeMs = useSharedValue(startT);
+  const timeMs = useSharedValue(initialT);
   const seriesWindow = useSharedValue(null);
   const frame = useSharedValue(EMPTY_FRAME);
 
