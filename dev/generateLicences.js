@@ -13,7 +13,7 @@ function readPackageLicence(name) {
   const text = fileName
     ? readText('node_modules', name, fileName).trim()
     : `Licensed under ${license}.`;
-  return { name, licence: license ?? text.split('\n')[0], text };
+  return { name, licence: license ?? '', text };
 }
 
 const { dependencies } = JSON.parse(readText('package.json'));

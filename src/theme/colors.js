@@ -11,9 +11,9 @@ export const LEAN_COLOR_BAND_DEG = 10;
 
 /** Maps are dark in both appearances. */
 export const mapColors = {
-  background: '#10151F',
-  grid: '#232B3B',
-  casing: '#1F2634',
+  background: '#131A29',
+  grid: '#273044',
+  casing: '#232C3F',
   mutedTrack: '#4A505E',
   marker: '#FFFFFF',
   markerText: '#111216',
