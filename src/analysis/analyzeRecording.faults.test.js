@@ -164,6 +164,16 @@ test.each([6, 8, 9])('finds a wheelie at %i s as a descent turns into a climb', 
   expect(Math.abs(analysis.wheelies[0].peakPitchDeg - 9)).toBeLessThan(2);
 });
 
+test('reports no wheelie over short, steep crests', async () => {
+  const crests = [1, 2, 3, 4].flatMap(() =>
+    [15, -15].map(gradePct => createStraight(6, { gradePct })),
+  );
+
+  const { analysis } = await analyzeScenario({ sections: betweenWarmUps(...crests) });
+
+  expect(analysis.wheelies).toEqual([]);
+});
+
 test('flags the lean of corners under a low calibration', async () => {
   const { analysis } = await analyzeScenario({
     sections: [1, 2, 3, 4].flatMap(() => [createBend('left', 30, 9), createBend('right', 30, 9)]),

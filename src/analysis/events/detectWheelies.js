@@ -32,6 +32,8 @@ const MAX_MEAN_LEAN_DEG = 15;
 const MAX_TURN_SHARE = 0.5;
 /** An edge is the road's when the change of slope explains more than this share of it. */
 const MAX_ROAD_SHARE = 0.5;
+/** What the road leaves of an edge must be most of a wheelie's height. */
+const MIN_NET_EDGE_DEG = 0.7 * WHEELIE_PITCH_DEG;
 /** Without an accelerometer, an edge must be faster than any change of slope. */
 const MIN_UNVERIFIED_RATE_DEG_PER_S = 8;
 
@@ -121,7 +123,7 @@ function isWheelEdge(context, getPitch, edge) {
   );
   const roadShare = measureSlopeChangeDeg(context, edge) / changeDeg;
   if (blocks.every(block => block.isForcePlausible)) {
-    return roadShare < MAX_ROAD_SHARE;
+    return roadShare < MAX_ROAD_SHARE && (1 - roadShare) * Math.abs(changeDeg) > MIN_NET_EDGE_DEG;
   }
   // A sharp crest also gives an implausible force, but one that matches the change of pitch.
   const rateDegPerS = Math.abs(changeDeg) / ((edge.end - edge.start) * INTERVAL_S);
