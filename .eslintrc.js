@@ -139,7 +139,11 @@ module.exports = {
       directories: ['screens'],
       libraries: [],
     }),
-    restrictImports(toSourceGlobs(['data']), {
+    restrictImports(toSourceGlobs(['components']), {
+      directories: ['navigation', 'screens', 'platform'],
+      libraries: PHONE_ONLY_LIBRARIES,
+    }),
+    restrictImports(toSourceGlobs(['data', 'i18n']), {
       directories: [...UI_DIRECTORIES, 'platform'],
       libraries: PHONE_ONLY_LIBRARIES,
     }),

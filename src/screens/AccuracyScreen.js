@@ -2,15 +2,15 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import Satellite from 'lucide-react-native/icons/satellite';
 import { useTranslation } from 'react-i18next';
+import { AccuracyCard } from '../components/AccuracyCard';
+import { AppText } from '../components/AppText';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
-import { AppText } from '../components/AppText';
 import { PendingRideScreen } from '../components/PendingRideScreen';
 import { Screen } from '../components/Screen';
 import { SectionHeader } from '../components/SectionHeader';
 import { useRideOverview } from '../data/rideAnalysis';
 import { useRide } from '../data/rides';
-import { AccuracyCard } from './RideSummary/AccuracyCard';
 
 const ESTIMATE_ICONS = { gyro: Rotate3d, kinematic: Gauge, course: Satellite };
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { EventDetailFrame } from '../components/EventDetail/EventDetailFrame';
+import { getContextSpan } from '../components/EventDetail/eventSeries';
 import { useFormatter } from '../data/settings';
+import { joinPhrases } from '../i18n/describeSegment';
+import { formatLocation } from '../i18n/eventText';
 import { BrakingZoneReview } from './BrakingZoneDetail/BrakingZoneReview';
-import { EventDetailFrame } from './EventDetail/EventDetailFrame';
-import { getContextSpan } from './EventDetail/eventSeries';
-import { formatLocation } from './EventDetail/eventText';
-import { joinPhrases } from './SegmentList/describeSegment';
 
 const BRAKING_ZONE_TYPE = {
   listName: 'brakingZones',

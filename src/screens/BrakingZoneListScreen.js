@@ -1,10 +1,10 @@
 import Disc from 'lucide-react-native/icons/disc-2';
 import { useTranslation } from 'react-i18next';
 import { BRAKING_DECELERATION_G, MIN_BRAKING_DURATION_MS } from '../analysis/thresholds';
+import { EventListFrame } from '../components/EventList/EventListFrame';
 import { useFormatter } from '../data/settings';
+import { getDurationS } from '../i18n/eventText';
 import { BrakingZoneRow } from './BrakingZoneList/BrakingZoneRow';
-import { getDurationS } from './EventDetail/eventText';
-import { EventListFrame } from './EventList/EventListFrame';
 
 const BRAKING_ZONE_LIST = {
   listName: 'brakingZones',

@@ -1,21 +1,18 @@
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
+import { EventDetailFrame } from '../components/EventDetail/EventDetailFrame';
+import { getContextSpan } from '../components/EventDetail/eventSeries';
 import { IconButton } from '../components/IconButton';
 import { useFormatter } from '../data/settings';
+import { getKindName, joinPhrases } from '../i18n/describeSegment';
+import { formatLocation, getDurationS } from '../i18n/eventText';
 import { CornerReview } from './CornerDetail/CornerReview';
-import { EventDetailFrame } from './EventDetail/EventDetailFrame';
-import { formatLocation, getDurationS } from './EventDetail/eventText';
-import { getCornerSpan } from './Replay/cornerNavigation';
-import { getKindName, joinPhrases } from './SegmentList/describeSegment';
-
-// The series reader clamps a span to the ride.
-const UNBOUNDED_RIDE = { startT: -Infinity, endT: Infinity };
 
 const CORNER_TYPE = {
   listName: 'corners',
   paramName: 'cornerId',
   textKey: 'corner',
-  getSpan: corner => getCornerSpan(corner, UNBOUNDED_RIDE),
+  getSpan: getContextSpan,
 };
 
 export function CornerDetailScreen({ navigation, route }) {

@@ -1,10 +1,10 @@
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import { useTranslation } from 'react-i18next';
 import { CORNER_LEAN_DEG, MIN_CORNER_DURATION_MS } from '../analysis/thresholds';
+import { CornerRow } from '../components/EventList/CornerRow';
+import { EventListFrame } from '../components/EventList/EventListFrame';
 import { useFormatter } from '../data/settings';
-import { CornerRow } from './CornerList/CornerRow';
-import { getDurationS } from './EventDetail/eventText';
-import { EventListFrame } from './EventList/EventListFrame';
+import { getDurationS } from '../i18n/eventText';
 
 const CORNER_LIST = {
   listName: 'corners',

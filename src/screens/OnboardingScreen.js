@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
+import { StepContent } from '../components/Onboarding/StepContent';
+import { getSteps } from '../components/Onboarding/steps';
 import { Screen } from '../components/Screen';
 import { useServices } from '../data/ServicesContext';
 import { changeSettings, useSettings } from '../data/settings';
-import { StepContent } from './Onboarding/StepContent';
 import { StepIndicator } from './Onboarding/StepIndicator';
-import { getSteps } from './Onboarding/steps';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();

@@ -5,16 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '../components/ErrorState';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
+import { getPassKey } from '../components/Segment/passDisplay';
+import { SegmentLoader } from '../components/Segment/SegmentLoader';
 import { usePassProfiles } from '../data/segments';
 import { useFormatter } from '../data/settings';
+import { describeSegment } from '../i18n/describeSegment';
 import { spacing } from '../theme/dimensions';
 import { choosePasses } from './PassComparison/choosePasses';
 import { PassOverlay } from './PassComparison/PassOverlay';
 import { PassPickerSheet } from './PassComparison/PassPickerSheet';
 import { PassSelector } from './PassComparison/PassSelector';
-import { getPassKey } from './SegmentDetail/passDisplay';
-import { SegmentLoader } from './SegmentDetail/SegmentLoader';
-import { describeSegment } from './SegmentList/describeSegment';
 
 const OTHER_SIDES = { first: 'second', second: 'first' };
 

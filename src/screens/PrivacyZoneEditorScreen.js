@@ -10,15 +10,15 @@ import { LabeledSlider } from '../components/LabeledSlider';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { TextField } from '../components/TextField';
+import { getZoneFrame } from '../components/zoneMap';
 import { useFormatter } from '../data/settings';
 import { MAX_ZONE_NAME_LENGTH, ZONE_RADIUS_RANGE_M } from '../storage/privacyStorage';
 import { createStyleHook } from '../theme/createStyleHook';
-import { CentreButtons } from './PrivacyZoneEditor/CentreButtons';
+import { CenterButtons } from './PrivacyZoneEditor/CenterButtons';
 import { DiscardGuard } from './PrivacyZoneEditor/DiscardGuard';
 import { EditorMap } from './PrivacyZoneEditor/EditorMap';
 import { ExposedSharesDialog } from './PrivacyZoneEditor/ExposedSharesDialog';
 import { useZoneEditor } from './PrivacyZoneEditor/useZoneEditor';
-import { getZoneFrame } from './PrivacyZones/zoneMap';
 
 const NEW_ZONE_VALUES = { name: '', centre: null, radiusM: 300 };
 const RADIUS_STEP_M = 50;
@@ -101,7 +101,7 @@ export function PrivacyZoneEditorScreen({ route }) {
         style={styles.form}
         contentContainerStyle={styles.fields}
       >
-        <CentreButtons onSelect={handleCentreSelect} />
+        <CenterButtons onSelect={handleCentreSelect} />
         <TextField
           label={t('common.name')}
           placeholder={t('sharing.editor.namePlaceholder')}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { NotedTrackMap } from '../components/NotedTrackMap';
 import { PendingRideScreen } from '../components/PendingRideScreen';
 import { Screen } from '../components/Screen';
 import { useRideOverview } from '../data/rideAnalysis';
 import { useRide } from '../data/rides';
 import { radii, spacing } from '../theme/dimensions';
-import { NotedTrackMap } from './RideSummary/NotedTrackMap';
 
 export function RideMapScreen({ route }) {
   const { rideId } = route.params;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StepContent } from '../components/Onboarding/StepContent';
+import { SAFETY_STEP } from '../components/Onboarding/steps';
 import { Screen } from '../components/Screen';
-import { StepContent } from './Onboarding/StepContent';
-import { SAFETY_STEP } from './Onboarding/steps';
 
 export function SafetyNoticeScreen() {
   const { t } = useTranslation();

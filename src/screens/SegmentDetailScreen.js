@@ -10,16 +10,16 @@ import { ConfirmDialog } from '../components/ConfirmDialog';
 import { IconButton } from '../components/IconButton';
 import { RenameDialog } from '../components/RenameDialog';
 import { Screen } from '../components/Screen';
+import { getPassKey } from '../components/Segment/passDisplay';
+import { SegmentLoader } from '../components/Segment/SegmentLoader';
 import { renameSegment } from '../data/segments';
 import { useFormatter } from '../data/settings';
+import { describeSegment } from '../i18n/describeSegment';
 import { findBestPasses } from '../segments/passes';
 import { spacing } from '../theme/dimensions';
-import { getPassKey } from './SegmentDetail/passDisplay';
 import { PassOptionsSheet } from './SegmentDetail/PassOptionsSheet';
 import { PassRow } from './SegmentDetail/PassRow';
-import { SegmentLoader } from './SegmentDetail/SegmentLoader';
 import { SegmentOverview } from './SegmentDetail/SegmentOverview';
-import { describeSegment } from './SegmentList/describeSegment';
 
 export function SegmentDetailScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -11,13 +11,13 @@ import { IconButton } from '../components/IconButton';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
 import { SectionHeader } from '../components/SectionHeader';
+import { SegmentRow } from '../components/Segment/SegmentRow';
 import { SegmentedControl } from '../components/SegmentedControl';
+import { useSegmentSearch } from '../data/useSegmentSearch';
 import { spacing } from '../theme/dimensions';
 import { LatestRoadCard } from './SegmentList/LatestRoadCard';
 import { NoSegmentsFound } from './SegmentList/NoSegmentsFound';
-import { SegmentRow } from './SegmentList/SegmentRow';
 import { SegmentSearchField } from './SegmentList/SegmentSearchField';
-import { useSegmentSearch } from './SegmentList/useSegmentSearch';
 
 const MIN_PASS_COUNTS = { repeated: 2, all: 1 };
 // Keeping the first visible row in place would scroll the list when a search changes its rows.

@@ -6,17 +6,17 @@ import { ErrorState } from '../components/ErrorState';
 import { LoadingState } from '../components/LoadingState';
 import { RideMap } from '../components/RideMap';
 import { Screen } from '../components/Screen';
-import { useRideOverview } from '../data/rideAnalysis';
-import { createProjection } from '../geo/viewport';
-import { radii, spacing, TOUCH_TARGET_SIZE } from '../theme/dimensions';
-import { getKindName } from './SegmentList/describeSegment';
-import { SegmentRow } from './SegmentList/SegmentRow';
+import { SegmentRow } from '../components/Segment/SegmentRow';
 import {
   buildSegmentTrack,
   getSegmentPosition,
   MAX_DRAWN_SEGMENT_COUNT,
-} from './SegmentList/segmentTracks';
-import { useSegmentSearch } from './SegmentList/useSegmentSearch';
+} from '../components/Segment/segmentTracks';
+import { useRideOverview } from '../data/rideAnalysis';
+import { useSegmentSearch } from '../data/useSegmentSearch';
+import { createProjection } from '../geo/viewport';
+import { getKindName } from '../i18n/describeSegment';
+import { radii, spacing, TOUCH_TARGET_SIZE } from '../theme/dimensions';
 import { buildMapTracks, findDensestCluster, sortByDistance } from './SegmentMap/mapContent';
 
 const MAP_PADDING = { top: 48, right: 76, bottom: 72, left: 40 };

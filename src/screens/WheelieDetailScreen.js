@@ -1,10 +1,10 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
+import { EventDetailFrame } from '../components/EventDetail/EventDetailFrame';
+import { getContextSpan } from '../components/EventDetail/eventSeries';
+import { UnavailableEventScreen } from '../components/EventDetail/UnavailableEventScreen';
 import { useRide } from '../data/rides';
 import { useFormatter } from '../data/settings';
-import { EventDetailFrame } from './EventDetail/EventDetailFrame';
-import { getContextSpan } from './EventDetail/eventSeries';
-import { UnavailableEventScreen } from './EventDetail/UnavailableEventScreen';
 import { WheelieReview } from './WheelieDetail/WheelieReview';
 
 const WHEELIE_TYPE = {

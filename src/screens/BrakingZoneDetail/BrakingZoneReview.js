@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { defineLeanChart } from '../../components/EventDetail/chartDefinitions';
+import { EventCharts } from '../../components/EventDetail/EventCharts';
+import { EventMap } from '../../components/EventDetail/EventMap';
+import {
+  LEAN_GAP_MASK,
+  listSampleTs,
+  SPEED_GAP_MASK,
+} from '../../components/EventDetail/eventSeries';
+import { EventSummary } from '../../components/EventDetail/EventSummary';
+import { useChartCursor } from '../../components/EventDetail/useChartCursor';
+import { CornerRow } from '../../components/EventList/CornerRow';
 import { useFormatter } from '../../data/settings';
+import { getDurationS } from '../../i18n/eventText';
 import { mapColors, metricColors } from '../../theme/colors';
-import { CornerRow } from '../CornerList/CornerRow';
-import { defineLeanChart } from '../EventDetail/chartDefinitions';
-import { EventCharts } from '../EventDetail/EventCharts';
-import { EventMap } from '../EventDetail/EventMap';
-import { LEAN_GAP_MASK, listSampleTs, SPEED_GAP_MASK } from '../EventDetail/eventSeries';
-import { EventSummary } from '../EventDetail/EventSummary';
-import { getDurationS } from '../EventDetail/eventText';
-import { useChartCursor } from '../EventDetail/useChartCursor';
 
 export const BrakingZoneReview = memo(function BrakingZoneReview({ page }) {
   const { ride, events, event: zone, series } = page;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
+import { DRAWING_SIZE, EventRow } from '../../components/EventList/EventRow';
 import { useFormatter } from '../../data/settings';
+import { joinPhrases } from '../../i18n/describeSegment';
+import { formatLocation, getDurationS, markEstimate } from '../../i18n/eventText';
 import { metricColors } from '../../theme/colors';
-import { formatLocation, getDurationS, markEstimate } from '../EventDetail/eventText';
-import { DRAWING_SIZE, EventRow } from '../EventList/EventRow';
-import { joinPhrases } from '../SegmentList/describeSegment';
 
 const INSET = 12;
 

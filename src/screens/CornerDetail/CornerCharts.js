@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { defineLeanChart, defineSpeedChart } from '../../components/EventDetail/chartDefinitions';
+import { EventCharts } from '../../components/EventDetail/EventCharts';
 import { useFormatter } from '../../data/settings';
 import { metricColors } from '../../theme/colors';
-import { defineLeanChart, defineSpeedChart } from '../EventDetail/chartDefinitions';
-import { EventCharts } from '../EventDetail/EventCharts';
 
 export const CornerCharts = memo(function CornerCharts({
   corner,

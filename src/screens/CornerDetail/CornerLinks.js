@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useFormatter } from '../../data/settings';
+import { getDurationS, markEstimate } from '../../i18n/eventText';
 import { darkColors, metricColors } from '../../theme/colors';
-import { getDurationS, markEstimate } from '../EventDetail/eventText';
 
 /** Both rows are always present, so the scroll position holds while paging. */
 export const CornerLinks = memo(function CornerLinks({ ride, corner, brakingZone, segment }) {

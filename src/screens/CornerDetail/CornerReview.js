@@ -1,9 +1,9 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EventMap } from '../../components/EventDetail/EventMap';
+import { useChartCursor } from '../../components/EventDetail/useChartCursor';
 import { useCornerSegment } from '../../data/segments';
 import { mapColors, metricColors } from '../../theme/colors';
-import { EventMap } from '../EventDetail/EventMap';
-import { useChartCursor } from '../EventDetail/useChartCursor';
 import { CornerCharts } from './CornerCharts';
 import { CornerLinks } from './CornerLinks';
 import { CornerSummary } from './CornerSummary';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EventSummary } from '../../components/EventDetail/EventSummary';
 import { useFormatter } from '../../data/settings';
-import { EventSummary } from '../EventDetail/EventSummary';
 import { describeCorner } from './describeCorner';
 
 export const CornerSummary = memo(function CornerSummary({ corner, brakingZone }) {

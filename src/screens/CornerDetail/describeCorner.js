@@ -1,5 +1,5 @@
+import { markEstimate } from '../../i18n/eventText';
 import { i18n } from '../../i18n/i18n';
-import { markEstimate } from '../EventDetail/eventText';
 
 /** A shorter delay would print as "0.0 s". */
 const MIN_THROTTLE_DELAY_MS = 50;

@@ -11,9 +11,10 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Stat, StatRow } from '../../components/Stat';
+import { findSuggestedEndT } from '../../data/crop';
 import { useFormatter } from '../../data/settings';
 import { CropMap } from './CropMap';
-import { findSuggestedEndT, measureSelection, moveEdge } from './cropSelection';
+import { measureSelection, moveEdge } from './cropSelection';
 import { EdgeSlider } from './EdgeSlider';
 import { SpeedProfile } from './SpeedProfile';
 

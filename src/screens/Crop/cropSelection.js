@@ -2,21 +2,8 @@
 import { MIN_RIDE_DISTANCE_M, MIN_RIDE_DURATION_S } from '../../analysis/thresholds';
 import { getSampleIndex, getSamplePosition } from '../../sharing/seriesSamples';
 
-const MIN_IDLE_END_MS = 5 * 60 * 1000;
-/** Kept after the last riding moment, so that the final braking and stop stay in the ride. */
-const STOP_MARGIN_MS = 10000;
-
 export function getPositionAt(series, t) {
   return getSamplePosition(series, getSampleIndex(series, t));
-}
-
-/**
- * @param {object} analysedRide `Analysis.ride`.
- * @returns {number|null} Where to end a ride that finishes with five minutes or more of no riding.
- */
-export function findSuggestedEndT({ endT, ridingEndT }) {
-  const hasIdleEnd = Number.isFinite(ridingEndT) && endT - ridingEndT >= MIN_IDLE_END_MS;
-  return hasIdleEnd ? ridingEndT + STOP_MARGIN_MS : null;
 }
 
 /** Moves one edge ('startT' or 'endT') to `t`, within `bounds`. It pushes the other edge along. */

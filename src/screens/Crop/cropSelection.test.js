@@ -1,23 +1,9 @@
 import { buildRouteAnalysis } from '../../../test/buildRouteAnalysis';
-import {
-  buildSpeedProfile,
-  findSuggestedEndT,
-  measureSelection,
-  moveEdge,
-  splitTrack,
-} from './cropSelection';
+import { buildSpeedProfile, measureSelection, moveEdge, splitTrack } from './cropSelection';
 
 // 100 s at 20 m/s.
 const { series, track } = buildRouteAnalysis({ distanceM: 2000 });
 const BOUNDS = { startT: 0, endT: 100000 };
-
-it.each([
-  ['five idle minutes', 700000, 710000],
-  ['less than that', 700001, null],
-  ['a ride without riding', null, null],
-])('suggests an end for %s', (_, ridingEndT, expectedT) => {
-  expect(findSuggestedEndT({ endT: 1000000, ridingEndT })).toBe(expectedT);
-});
 
 it.each([
   ['keeps an edge within the ride', 'startT', -5000, { startT: 0, endT: 60000 }],

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { POINT_COLORS } from '../../components/Segment/passDisplay';
 import { useFormatter } from '../../data/settings';
 import { POINT_KEYS } from '../../segments/overlayPasses';
 import { radii } from '../../theme/dimensions';
-import { POINT_COLORS } from '../SegmentDetail/passDisplay';
 
 const MIN_NOTABLE_DIFFERENCE_M = 2;
 

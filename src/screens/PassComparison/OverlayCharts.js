@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { LineChart } from '../../components/LineChart';
+import { POINT_COLORS } from '../../components/Segment/passDisplay';
 import { useFormatter } from '../../data/settings';
 import { POINT_KEYS } from '../../segments/overlayPasses';
 import { metricColors } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
-import { POINT_COLORS } from '../SegmentDetail/passDisplay';
 
 /** Lean and speed of both passes over distance along the road, under one cursor. */
 export function OverlayCharts({ overlay, passes, cursorIndex, onCursorChange }) {

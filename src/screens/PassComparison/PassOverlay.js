@@ -5,9 +5,9 @@ import { useSharedValue } from 'react-native-reanimated';
 import { AppText } from '../../components/AppText';
 import { Notice } from '../../components/Notice';
 import { RideMap } from '../../components/RideMap';
+import { buildPointMarkers, buildProfileTrack } from '../../components/Segment/passDisplay';
 import { overlayPasses } from '../../segments/overlayPasses';
 import { radii } from '../../theme/dimensions';
-import { buildPointMarkers, buildProfileTrack } from '../SegmentDetail/passDisplay';
 import { DifferencesCard } from './DifferencesCard';
 import { OverlayCharts } from './OverlayCharts';
 

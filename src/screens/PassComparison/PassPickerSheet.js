@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { formatPassDate, getPassKey } from '../../components/Segment/passDisplay';
+import { PassValues } from '../../components/Segment/PassValues';
 import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../data/settings';
-import { formatPassDate, getPassKey } from '../SegmentDetail/passDisplay';
-import { getRideName } from '../SegmentList/describeSegment';
-import { PassValues } from '../SegmentList/PassValues';
+import { getRideName } from '../../i18n/describeSegment';
 
 const PAGE_SIZE = 30;
 

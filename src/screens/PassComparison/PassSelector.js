@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { PassLabel } from '../../components/Segment/PassLabel';
 import { useTheme } from '../../theme/ThemeProvider';
-import { PassLabel } from '../SegmentDetail/PassLabel';
 
 /** Shows the pass on one side of the comparison, and opens the picker for it. */
 export function PassSelector({ letter, pass, onPress }) {

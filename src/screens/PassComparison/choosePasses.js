@@ -1,5 +1,5 @@
+import { getPassKey } from '../../components/Segment/passDisplay';
 import { findBestPasses } from '../../segments/passes';
-import { getPassKey } from '../SegmentDetail/passDisplay';
 
 /**
  * The two passes to compare. A key that is missing, or whose ride is gone, falls back: the first to

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RideMap } from '../../components/RideMap';
+import { useRecentRoutes, ZONE_COLOR } from '../../components/zoneMap';
 import { useListZonesQuery } from '../../data/privacy';
 import { mapColors } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
-import { useRecentRoutes, ZONE_COLOR } from '../PrivacyZones/zoneMap';
 
 /** The zone being edited among the others. Without a `frame` it shows the latest ride. */
 export function EditorMap({ zoneId, centre, radiusM, frame, onPress }) {

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RideMap } from '../../components/RideMap';
+import { getZoneFrame, useRecentRoutes, ZONE_COLOR } from '../../components/zoneMap';
 import { radii } from '../../theme/dimensions';
-import { getZoneFrame, useRecentRoutes, ZONE_COLOR } from './zoneMap';
 
 const MAX_LABEL_LENGTH = 14;
 

@@ -3,8 +3,8 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { findSuggestedEndT } from '../../data/crop';
 import { useFormatter } from '../../data/settings';
-import { findSuggestedEndT } from '../Crop/cropSelection';
 
 /** Offers the crop when a ride that has none ends in a long spell without riding. */
 export function CropOffer({ ride, overview }) {

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Stat } from '../../components/Stat';
 import { useFormatter } from '../../data/settings';
-import { getRideName } from '../SegmentList/describeSegment';
+import { getRideName } from '../../i18n/describeSegment';
 
 /** One personal best and the pass that holds it; `pass` is null when none counts. */
 export function BestCard({ label, unit, pass, formatValue, onOpenPass }) {

@@ -5,11 +5,11 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { LoadingState } from '../../components/LoadingState';
 import { Notice } from '../../components/Notice';
+import { POINT_COLORS } from '../../components/Segment/passDisplay';
 import { useFormatter } from '../../data/settings';
 import { measureConsistency } from '../../segments/measureConsistency';
 import { POINT_KEYS } from '../../segments/overlayPasses';
 import { metricColors } from '../../theme/colors';
-import { POINT_COLORS } from './passDisplay';
 import { SpreadRow } from './SpreadRow';
 
 const MIN_HALF_RANGE = { pointM: 25, leanDeg: 8, speedMps: 4 };

@@ -6,12 +6,12 @@ import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { formatPassDate } from '../../components/Segment/passDisplay';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { setPassExcluded } from '../../data/segments';
 import { useFormatter } from '../../data/settings';
-import { getRideName } from '../SegmentList/describeSegment';
-import { formatPassDate } from './passDisplay';
+import { getRideName } from '../../i18n/describeSegment';
 
 /** `onCompare` is null when the segment has no other pass. */
 export function PassOptionsSheet({ pass, onCompare, onClose }) {

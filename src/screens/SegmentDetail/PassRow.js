@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { formatPassDate } from '../../components/Segment/passDisplay';
+import { PassLabel } from '../../components/Segment/PassLabel';
+import { PassValues } from '../../components/Segment/PassValues';
 import { Touchable } from '../../components/Touchable';
 import { useFormatter } from '../../data/settings';
+import { getRideName } from '../../i18n/describeSegment';
 import { spacing } from '../../theme/dimensions';
-import { getRideName } from '../SegmentList/describeSegment';
-import { PassValues } from '../SegmentList/PassValues';
-import { formatPassDate } from './passDisplay';
-import { PassLabel } from './PassLabel';
 
 function listTags(pass, { bestLeanPass, bestApexPass }) {
   return [

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { RideMap } from '../../components/RideMap';
 import { SectionHeader } from '../../components/SectionHeader';
+import { buildPointMarkers, buildProfileTrack } from '../../components/Segment/passDisplay';
+import { buildSegmentTrack } from '../../components/Segment/segmentTracks';
 import { usePassProfiles } from '../../data/segments';
 import { useFormatter } from '../../data/settings';
 import { CONSISTENCY_PASS_COUNT } from '../../segments/measureConsistency';
 import { radii, spacing } from '../../theme/dimensions';
-import { buildSegmentTrack } from '../SegmentList/segmentTracks';
 import { BestCard } from './BestCard';
 import { ConsistencyCard } from './ConsistencyCard';
-import { buildPointMarkers, buildProfileTrack } from './passDisplay';
 
 /** What stands above a segment's history: its map, bests and consistency. */
 export function SegmentOverview({ segment, bests, onOpenPass }) {

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RideMap } from '../../components/RideMap';
+import { buildSegmentTrack, listLatestRideSegments } from '../../components/Segment/segmentTracks';
 import { Touchable } from '../../components/Touchable';
 import { useRideOverview } from '../../data/rideAnalysis';
 import { useFormatter } from '../../data/settings';
+import { getRideName } from '../../i18n/describeSegment';
 import { darkColors } from '../../theme/colors';
 import { radii } from '../../theme/dimensions';
 import { ThemeProvider } from '../../theme/ThemeProvider';
-import { getRideName } from './describeSegment';
-import { buildSegmentTrack, listLatestRideSegments } from './segmentTracks';
 
 const MAP_PADDING = { top: 24, right: 36, bottom: 36, left: 36 };
 

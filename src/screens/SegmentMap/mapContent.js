@@ -1,9 +1,9 @@
-import { getLocalOffset } from '../../geo/geodesy';
 import {
   buildSegmentTrack,
   getSegmentPosition,
   listLatestRideSegments,
-} from '../SegmentList/segmentTracks';
+} from '../../components/Segment/segmentTracks';
+import { getLocalOffset } from '../../geo/geodesy';
 
 const MAX_POINT_COUNT = 2000;
 /** Corners this close together still show their shapes when they fill a phone's screen. */

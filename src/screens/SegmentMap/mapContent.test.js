@@ -1,7 +1,7 @@
 import { buildBend, buildBendCorner, ROAD_ORIGIN } from '../../../test/buildCornerRide';
+import { MAX_DRAWN_SEGMENT_COUNT } from '../../components/Segment/segmentTracks';
 import { offsetPosition } from '../../geo/geodesy';
 import { encodeCourse, getCornerCourse } from '../../segments/course';
-import { MAX_DRAWN_SEGMENT_COUNT } from '../SegmentList/segmentTracks';
 import { buildMapTracks, findDensestCluster } from './mapContent';
 
 const getPosition = (northM, eastM = 0) => offsetPosition(ROAD_ORIGIN, { eastM, northM });

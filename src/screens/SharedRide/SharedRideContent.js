@@ -3,12 +3,12 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AccuracyCard } from '../../components/AccuracyCard';
 import { LeanGauge } from '../../components/LeanGauge';
 import { Notice } from '../../components/Notice';
 import { RideTotals } from '../../components/RideTotals';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../theme/dimensions';
-import { AccuracyCard } from '../RideSummary/AccuracyCard';
 import { SharedCornerRow } from './SharedCornerRow';
 import { SharedRideMap } from './SharedRideMap';
 

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getPositionAt, listUnreliable } from '../../analysis/events/eventSpans';
 import { AppText } from '../../components/AppText';
+import { defineSpeedChart } from '../../components/EventDetail/chartDefinitions';
+import { EventCharts } from '../../components/EventDetail/EventCharts';
+import { EventMap } from '../../components/EventDetail/EventMap';
+import { getValueAt, LEAN_GAP_MASK } from '../../components/EventDetail/eventSeries';
+import { EventSummary } from '../../components/EventDetail/EventSummary';
+import { useChartCursor } from '../../components/EventDetail/useChartCursor';
 import { useFormatter } from '../../data/settings';
+import { getDurationS, markEstimate } from '../../i18n/eventText';
 import { mapColors, metricColors } from '../../theme/colors';
-import { defineSpeedChart } from '../EventDetail/chartDefinitions';
-import { EventCharts } from '../EventDetail/EventCharts';
-import { EventMap } from '../EventDetail/EventMap';
-import { getValueAt, LEAN_GAP_MASK } from '../EventDetail/eventSeries';
-import { EventSummary } from '../EventDetail/EventSummary';
-import { getDurationS, markEstimate } from '../EventDetail/eventText';
-import { useChartCursor } from '../EventDetail/useChartCursor';
 import { PITCH_COLOR, WheelieScene } from './WheelieScene';
 
 export const WheelieReview = memo(function WheelieReview({ page }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Screen } from '../../components/Screen';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { Screen } from '../Screen';
 
 /** A review screen with nothing to show. `reason` is `{icon, title, message}`; by default, the event is gone. */
 export function UnavailableEventScreen({ reason, ...screenProps }) {

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { TrackThumbnail } from '../../components/TrackThumbnail';
 import { useFormatter } from '../../data/settings';
-import { describeSegment } from './describeSegment';
+import { describeSegment } from '../../i18n/describeSegment';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { TrackThumbnail } from '../TrackThumbnail';
 import { PassValues } from './PassValues';
 import { buildSegmentTrack } from './segmentTracks';
 

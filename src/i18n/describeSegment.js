@@ -1,5 +1,5 @@
-import { i18n } from '../../i18n/i18n';
-import { classifyCorner } from '../../segments/classifyCorner';
+import { classifyCorner } from '../segments/classifyCorner';
+import { i18n } from './i18n';
 
 /** "Left hairpin" */
 export function getKindName(segment) {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Notice } from '../../components/Notice';
-import { Stat, StatRow } from '../../components/Stat';
+import { listFlaggedSignals, markEstimate } from '../../i18n/eventText';
 import { typography } from '../../theme/typography';
-import { listFlaggedSignals, markEstimate } from './eventText';
+import { AppText } from '../AppText';
+import { Notice } from '../Notice';
+import { Stat, StatRow } from '../Stat';
 
 /**
  * An event's figures, its sentence and a notice for each unreliable signal.

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { useListRecentRoutesQuery } from '../../data/privacy';
-import { offsetPosition } from '../../geo/geodesy';
-import { darkColors, leanBandColors } from '../../theme/colors';
+import { useListRecentRoutesQuery } from '../data/privacy';
+import { offsetPosition } from '../geo/geodesy';
+import { darkColors, leanBandColors } from '../theme/colors';
 
 export const ZONE_COLOR = darkColors.accentText;
 

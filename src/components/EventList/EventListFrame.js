@@ -3,14 +3,14 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PendingRideScreen } from '../../components/PendingRideScreen';
-import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { useRideEvents } from '../../data/rideAnalysis';
 import { useRide } from '../../data/rides';
 import { spacing } from '../../theme/dimensions';
 import { UnavailableEventScreen } from '../EventDetail/UnavailableEventScreen';
+import { PendingRideScreen } from '../PendingRideScreen';
+import { Screen } from '../Screen';
+import { SectionHeader } from '../SectionHeader';
+import { SegmentedControl } from '../SegmentedControl';
 import { sortEvents } from './sortEvents';
 
 const RIDE_ORDER = 'rideOrder';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 
 /** Steps `index` through `count` events in ride order. */
 export function Pager({ index, count, nextLabel, onChange }) {

@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { LineChart } from '../../components/LineChart';
-import { ProgressRing } from '../../components/ProgressRing';
-import { Touchable } from '../../components/Touchable';
-import { darkColors, metricColors } from '../../theme/colors';
+import { darkColors, metricColors } from '../theme/colors';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { LineChart } from './LineChart';
+import { ProgressRing } from './ProgressRing';
+import { Touchable } from './Touchable';
 
 const LEVELS = [
   { name: 'high', minScore: 80, color: darkColors.success },

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RideTrackMap } from '../../components/RideTrackMap';
-import { buildNoteOverlays } from './noteOverlays';
+import { buildNoteOverlays } from './NotedTrackMap/noteOverlays';
+import { RideTrackMap } from './RideTrackMap';
 
 /** A ride's map with the spans of its notes marked. */
 export function NotedTrackMap({ ride, overview, ...mapProps }) {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useSegments } from '../../data/segments';
-import { useFormatter } from '../../data/settings';
-import { classifyCorner } from '../../segments/classifyCorner';
-import { formatRideDistance, getKindName } from './describeSegment';
+import { formatRideDistance, getKindName } from '../i18n/describeSegment';
+import { classifyCorner } from '../segments/classifyCorner';
+import { useSegments } from './segments';
+import { useFormatter } from './settings';
 
 /** Lower case, without accents or the punctuation of a default name. */
 function normalizeText(text) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { useFormatter } from '../../data/settings';
+import { AppText } from '../AppText';
 
 /** A lean angle over an apex speed, at the end of a row. Null shows as a dash. */
 export function PassValues({ leanDeg, apexSpeed, isMuted = false }) {

@@ -1,4 +1,4 @@
-import { i18n } from '../../i18n/i18n';
+import { i18n } from './i18n';
 
 /** The entries of an event's `unreliable` that have a message; 'position' accompanies 'speed'. */
 const FLAGGED_SIGNALS = ['speed', 'lean'];

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { PendingRideScreen } from '../../components/PendingRideScreen';
-import { Screen } from '../../components/Screen';
+import { PendingRideScreen } from '../PendingRideScreen';
+import { Screen } from '../Screen';
 import { Pager } from './Pager';
 import { UnavailableEventScreen } from './UnavailableEventScreen';
 import { useEventPage } from './useEventPage';

@@ -1,6 +1,6 @@
-import { AppText } from '../../components/AppText';
 import { useFormatter } from '../../data/settings';
-import { getRideName } from '../SegmentList/describeSegment';
+import { getRideName } from '../../i18n/describeSegment';
+import { AppText } from '../AppText';
 import { formatPassDate } from './passDisplay';
 
 /** The name of a pass's ride, above the date of the pass. */

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Path, Polyline } from 'react-native-svg';
 import { useFormatter } from '../../data/settings';
 import { DEGREES_PER_RADIAN } from '../../geo/geodesy';
+import { getKindName, joinPhrases } from '../../i18n/describeSegment';
+import { formatLocation, getDurationS, markEstimate } from '../../i18n/eventText';
 import { getLeanColor, mapColors } from '../../theme/colors';
-import { formatLocation, getDurationS, markEstimate } from '../EventDetail/eventText';
-import { DRAWING_SIZE, EventRow } from '../EventList/EventRow';
-import { getKindName, joinPhrases } from '../SegmentList/describeSegment';
 import { buildCornerShape } from './buildCornerShape';
+import { DRAWING_SIZE, EventRow } from './EventRow';
 
 const ARROWHEAD_PATH = 'M-2-4.5 5 0-2 4.5Z';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
+import { listFlaggedSignals } from '../../i18n/eventText';
 import { mapColors } from '../../theme/colors';
 import { radii } from '../../theme/dimensions';
-import { listFlaggedSignals } from '../EventDetail/eventText';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
 
 export const DRAWING_SIZE = 56;
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { LineChart } from '../../components/LineChart';
 import { useFormatter } from '../../data/settings';
 import { darkColors } from '../../theme/colors';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { LineChart } from '../LineChart';
 import { findFlaggedSpans, listSampleTs } from './eventSeries';
 
 const GAP_COLOR = darkColors.secondaryText;

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { RideMap } from '../../components/RideMap';
 import { radii, spacing } from '../../theme/dimensions';
+import { RideMap } from '../RideMap';
 import { buildEventTracks, buildMomentMarkers } from './eventSeries';
 
 const PADDING = { top: 26, right: 36, bottom: 40, left: 36 };

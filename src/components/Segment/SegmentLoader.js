@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
-import { LoadingState } from '../../components/LoadingState';
-import { Screen } from '../../components/Screen';
 import { useSegment } from '../../data/segments';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { ErrorState } from '../ErrorState';
+import { LoadingState } from '../LoadingState';
+import { Screen } from '../Screen';
 
 /** Calls `children` with the segment, or shows its loading, error or deleted state. */
 export function SegmentLoader({ segmentId, title, children }) {

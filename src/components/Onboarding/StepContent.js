@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { RoadIllustration } from '../../components/RoadIllustration';
+import { AppText } from '../AppText';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+import { RoadIllustration } from '../RoadIllustration';
 
 export function StepContent({ step }) {
   const { t } = useTranslation();

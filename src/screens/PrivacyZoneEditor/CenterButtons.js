@@ -10,13 +10,13 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { TrackThumbnail } from '../../components/TrackThumbnail';
+import { useRecentRoutes } from '../../components/zoneMap';
 import { useServices } from '../../data/ServicesContext';
 import { useFormatter } from '../../data/settings';
 import { useCurrentPosition } from '../../data/useCurrentPosition';
-import { useRecentRoutes } from '../PrivacyZones/zoneMap';
 
 /** The ways to place a zone that need no map tiles: the phone's position, or a ride's start. */
-export function CentreButtons({ onSelect }) {
+export function CenterButtons({ onSelect }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { permissions } = useServices();
