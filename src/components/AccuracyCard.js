@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../data/settings';
 import { darkColors, metricColors } from '../theme/colors';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -17,6 +18,7 @@ const LEVELS = [
 /** The accuracy score over a chart of the three lean estimates. `onPress` opens the detail. */
 export function AccuracyCard({ score, accuracy, chartHeight = 72, onPress }) {
   const { t } = useTranslation();
+  const { formatSidedLean } = useFormatter();
   const level = LEVELS.find(({ minScore }) => score >= minScore);
   const Header = onPress ? Touchable : View;
 
@@ -47,9 +49,7 @@ export function AccuracyCard({ score, accuracy, chartHeight = 72, onPress }) {
           height={chartHeight}
           xValues={accuracy.timestampMs}
           yStep={10}
-          formatValue={leanDeg =>
-            Math.abs(leanDeg) + t(leanDeg < 0 ? 'common.leftShort' : 'common.rightShort')
-          }
+          formatValue={formatSidedLean}
           lines={[
             {
               values: accuracy.gyroLeanDeg,

@@ -7,7 +7,10 @@ export function ButtonRow({ children }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {Children.map(children, child => child && cloneElement(child, { style: styles.button }))}
+      {Children.map(
+        children,
+        child => child && cloneElement(child, { style: [styles.button, child.props.style] }),
+      )}
     </View>
   );
 }

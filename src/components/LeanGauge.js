@@ -1,14 +1,13 @@
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Ellipse, Path } from 'react-native-svg';
+import Svg, { Ellipse } from 'react-native-svg';
 import { useFormatter } from '../data/settings';
 import { sceneColors } from '../theme/bikeColors';
-import { getLeanColor } from '../theme/colors';
 import { SvgBike } from './Bike/SvgBike';
 import { Card } from './Card';
-import { buildArcPath, listArcSegments } from './leanArc';
 import { ARC_WIDTH, LeanScale } from './LeanScale';
+import { LitLeanArcs } from './LitLeanArcs';
 import { Stat } from './Stat';
 
 const WIDTH = 300;
@@ -34,15 +33,7 @@ export const LeanGauge = memo(function LeanGauge({ leftDeg, rightDeg }) {
     >
       <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <LeanScale circle={CIRCLE} />
-        {[-leftDeg, rightDeg].flatMap(listArcSegments).map(({ startDeg, endDeg }) => (
-          <Path
-            key={startDeg}
-            d={buildArcPath(CIRCLE, startDeg, endDeg)}
-            fill="none"
-            stroke={getLeanColor(startDeg)}
-            strokeWidth={ARC_WIDTH}
-          />
-        ))}
+        <LitLeanArcs circle={CIRCLE} leftDeg={leftDeg} rightDeg={rightDeg} width={ARC_WIDTH} />
         <Ellipse cx={BIKE.x} cy={BIKE.y} rx={34} ry={4} fill={sceneColors.shadow} opacity={0.35} />
         {hasBikes && (
           <>

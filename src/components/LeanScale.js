@@ -1,19 +1,16 @@
 import { Path, Text } from 'react-native-svg';
 import { darkColors } from '../theme/colors';
 import { fonts } from '../theme/typography';
-import { ARC_LABEL_ANGLES_DEG, buildArcPath, FULL_ARC_SEGMENTS, getArcPoint } from './leanArc';
+import { ARC_LABEL_ANGLES_DEG, buildFullArcPath, getArcPoint } from './leanArc';
 
 export const ARC_WIDTH = 9;
 
 /** The unlit arc of a lean gauge and its labels, inside an Svg that is drawn at `scale`. */
 export function LeanScale({ circle, scale = 1 }) {
-  const path = FULL_ARC_SEGMENTS.map(({ startDeg, endDeg }) =>
-    buildArcPath(circle, startDeg, endDeg),
-  ).join('');
   return (
     <>
       <Path
-        d={path}
+        d={buildFullArcPath(circle)}
         fill="none"
         stroke={darkColors.text}
         strokeOpacity={0.09}

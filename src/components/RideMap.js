@@ -5,7 +5,7 @@ import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../data/ServicesContext';
-import { offsetPosition } from '../geo/geodesy';
+import { getCircleBounds } from '../geo/geodesy';
 import { fitViewport, zoomViewport } from '../geo/viewport';
 import { mapColors } from '../theme/colors';
 import { TOUCH_TARGET_SIZE } from '../theme/dimensions';
@@ -59,7 +59,12 @@ export const RideMap = memo(function RideMap({
   const lines = useMemo(() => buildLines(tracks, trackWidth), [tracks, trackWidth]);
   const trackPoints = useMemo(() => tracks.flatMap(track => track.points), [tracks]);
   const framedPositions = useMemo(
-    () => fitPositions ?? [...trackPoints, ...markers, ...circles.flatMap(getCircleCorners)],
+    () =>
+      fitPositions ?? [
+        ...trackPoints,
+        ...markers,
+        ...circles.flatMap(circle => getCircleBounds(circle, circle.radiusM)),
+      ],
     [fitPositions, trackPoints, markers, circles],
   );
   const [viewport, setViewport] = useViewport(framedPositions, size, padding);
@@ -105,7 +110,7 @@ export const RideMap = memo(function RideMap({
         </View>
         <View style={styles.buttons}>
           {onExpand && (
-            <IconButton icon={Maximize} label={t('summary.openMap')} onPress={onExpand} />
+            <IconButton icon={Maximize} label={t('common.map.open')} onPress={onExpand} />
           )}
           {isInteractive && viewport && (
             <>
@@ -148,12 +153,6 @@ function listButtonBoxes(buttonCount, viewport) {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,
   }));
-}
-
-function getCircleCorners(circle) {
-  return [-circle.radiusM, circle.radiusM].map(offsetM =>
-    offsetPosition(circle, { eastM: offsetM, northM: offsetM }),
-  );
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,8 @@ import { Notice } from './Notice';
 
 /** For a screen that knows from `useIsOnline` that a request would fail. */
 export const OFFLINE_ERROR = { kind: 'offline' };
+/** For a screen that finds the session ended. */
+export const SIGNED_OUT_ERROR = { kind: 'unauthorized' };
 
 const ICONS = { offline: WifiOff, timeout: Clock, unauthorized: LogIn };
 

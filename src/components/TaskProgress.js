@@ -19,7 +19,7 @@ export function TaskProgress({ progress, title, label = title, message, children
       aria-valuenow={percent}
     >
       <ProgressRing progress={progress} size={168} strokeWidth={10}>
-        <AppText variant="value">{t('recording.processing.percent', { percent })}</AppText>
+        <AppText variant="value">{t('common.percent', { percent })}</AppText>
       </ProgressRing>
     </View>
   );

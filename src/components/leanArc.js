@@ -37,3 +37,10 @@ export function listArcSegments(leanDeg) {
 }
 
 export const FULL_ARC_SEGMENTS = [-MAX_ARC_LEAN_DEG, MAX_ARC_LEAN_DEG].flatMap(listArcSegments);
+
+/** SVG path data for every segment of the gauge along `circle`. */
+export function buildFullArcPath(circle) {
+  return FULL_ARC_SEGMENTS.map(({ startDeg, endDeg }) =>
+    buildArcPath(circle, startDeg, endDeg),
+  ).join('');
+}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useListRecentRoutesQuery } from '../data/privacy';
-import { offsetPosition } from '../geo/geodesy';
+import { getCircleBounds } from '../geo/geodesy';
 import { darkColors, leanBandColors } from '../theme/colors';
 
 export const ZONE_COLOR = darkColors.accentText;
@@ -10,10 +10,7 @@ const MIN_FRAME_RADIUS_M = 500;
 
 /** The corners of a square that shows `zone` with some of its surroundings. */
 export function getZoneFrame(zone) {
-  const radiusM = Math.max(MIN_FRAME_RADIUS_M, 1.4 * zone.radiusM);
-  return [-radiusM, radiusM].map(offsetM =>
-    offsetPosition(zone, { eastM: offsetM, northM: offsetM }),
-  );
+  return getCircleBounds(zone, Math.max(MIN_FRAME_RADIUS_M, 1.4 * zone.radiusM));
 }
 
 /** The rider's latest rides, and their tracks for RideMap. Without tiles they are the only context. */

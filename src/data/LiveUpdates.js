@@ -1,8 +1,9 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { endSession, SERVER_TAGS, serverApi } from './serverApi';
 import { useServices } from './ServicesContext';
 import { useAccount } from './session';
+import { useIsAppActive } from './useIsAppActive';
 import { useIsOnline } from './useIsOnline';
 
 const TAGS_BY_EVENT_TYPE = {
@@ -13,11 +14,11 @@ const TAGS_BY_EVENT_TYPE = {
 
 /** Refreshes the server's data as it changes, while signed in, online and in the foreground. */
 export function LiveUpdates() {
-  const { apiClient, appState } = useServices();
+  const { apiClient } = useServices();
   const dispatch = useDispatch();
   const account = useAccount();
   const isOnline = useIsOnline(false);
-  const isActive = useSyncExternalStore(appState.subscribe, appState.isActive);
+  const isActive = useIsAppActive();
 
   useEffect(() => {
     if (!account || !isOnline || !isActive) {

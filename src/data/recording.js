@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { getGpsQuality } from '../recording/getGpsQuality';
 import { findStartBlockers } from '../recording/startBlockers';
 import { useServices } from './ServicesContext';
+import { useIsAppActive } from './useIsAppActive';
 
 // Well under a second, so that the displayed seconds advance evenly.
 const POLL_INTERVAL_MS = 250;
@@ -44,12 +45,6 @@ export function useLiveStatus() {
     elapsedS: usePolledValue(() => Math.floor(recorder.getLiveStatus().elapsedMs / 1000)),
     gpsQuality: usePolledValue(() => recorder.getLiveStatus().gpsQuality),
   };
-}
-
-/** Whether the app is in the foreground. */
-function useIsAppActive() {
-  const { appState } = useServices();
-  return useSyncExternalStore(appState.subscribe, appState.isActive);
 }
 
 /**

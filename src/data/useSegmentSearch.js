@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { formatRideDistance, getKindName } from '../i18n/describeSegment';
+import { getKindName } from '../i18n/describeSegment';
 import { classifyCorner } from '../segments/classifyCorner';
 import { useSegments } from './segments';
 import { useFormatter } from './settings';
@@ -31,7 +31,7 @@ function buildSearchTexts(segments, formatter) {
       segment.referenceRideName,
       segment.latestRideName,
       formatter.distanceUnit,
-      formatRideDistance(segment, formatter),
+      formatter.convertDistance(segment.startDistanceM).toFixed(1),
     ];
     return normalizeText(parts.join(' '));
   });

@@ -36,6 +36,13 @@ export function offsetPosition(origin, { eastM, northM }) {
   };
 }
 
+/** The south-west and north-east corners of the square around a circle. */
+export function getCircleBounds(center, radiusM) {
+  return [-radiusM, radiusM].map(offsetM =>
+    offsetPosition(center, { eastM: offsetM, northM: offsetM }),
+  );
+}
+
 /** Heading from one position to a nearby one, in [0, 360) degrees clockwise from north. */
 export function getHeadingDeg(from, to) {
   const { eastM, northM } = getLocalOffset(from, to);

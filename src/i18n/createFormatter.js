@@ -38,6 +38,12 @@ export function createFormatter(units, languageTag = 'en-GB') {
   const dateLocale = languageTag.startsWith('en') ? languageTag : 'en-GB';
   const dateFormats = {};
 
+  /** @param {'long'|'short'|'full'|'month'|'time'} style */
+  function formatDate(epochMs, style) {
+    dateFormats[style] ??= new Intl.DateTimeFormat(dateLocale, DATE_STYLES[style]);
+    return dateFormats[style].format(epochMs);
+  }
+
   return {
     units,
     speedUnit: getUnitLabel(speed.key),
@@ -54,15 +60,18 @@ export function createFormatter(units, languageTag = 'en-GB') {
     },
     formatSeconds: durationS => buildQuantity(durationS.toFixed(1), 'seconds'),
     formatGravity: accelerationG => buildQuantity(accelerationG.toFixed(2), 'gravity'),
-    formatAngle: angleDeg => `${Math.round(Math.abs(angleDeg))}°`,
+    formatAngle,
+    formatLeanPair,
+    formatSidedLean,
     formatBytes,
     formatDuration,
     formatClock,
-    /** @param {'long'|'short'|'full'|'month'|'time'} style */
-    formatDate(epochMs, style) {
-      dateFormats[style] ??= new Intl.DateTimeFormat(dateLocale, DATE_STYLES[style]);
-      return dateFormats[style].format(epochMs);
-    },
+    formatDate,
+    formatDateAndTime: epochMs =>
+      i18n.t('common.dateAndTime', {
+        date: formatDate(epochMs, 'full'),
+        time: formatDate(epochMs, 'time'),
+      }),
   };
 }
 
@@ -74,6 +83,25 @@ function getUnitLabel(unitKey) {
 function buildQuantity(value, unitKey) {
   const unit = getUnitLabel(unitKey);
   return { value, unit, text: i18n.t('common.quantity', { value, unit }) };
+}
+
+function formatAngle(angleDeg) {
+  return `${Math.round(Math.abs(angleDeg))}°`;
+}
+
+/** "38°/41°": the maximum lean to each side of a ride or a shared summary. */
+function formatLeanPair({ maxLeanLeftDeg, maxLeanRightDeg }) {
+  return i18n.t('common.leanPair', {
+    left: formatAngle(maxLeanLeftDeg),
+    right: formatAngle(maxLeanRightDeg),
+  });
+}
+
+/** "20L", "0" or "20R", for a chart. `leanDeg` is right positive. */
+function formatSidedLean(leanDeg) {
+  const angle = Math.round(Math.abs(leanDeg));
+  const side = i18n.t(leanDeg < 0 ? 'common.leftShort' : 'common.rightShort');
+  return angle === 0 ? '0' : i18n.t('common.sidedLean', { angle, side });
 }
 
 function formatBytes(byteCount) {

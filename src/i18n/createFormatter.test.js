@@ -20,6 +20,21 @@ test.each([
   );
 });
 
+test('names the side of a lean, unless it rounds to upright', () => {
+  expect([-20, -0.4, 0, 19.6].map(createFormatter('metric').formatSidedLean)).toEqual([
+    '20L',
+    '0',
+    '0',
+    '20R',
+  ]);
+});
+
+test('puts the left lean of a pair first', () => {
+  const ride = { maxLeanLeftDeg: 38.2, maxLeanRightDeg: 40.7 };
+
+  expect(createFormatter('metric').formatLeanPair(ride)).toBe('38°/41°');
+});
+
 test('shows hours on the clock only from the first hour', () => {
   expect([247, 3847].map(createFormatter('metric').formatClock)).toEqual(['4:07', '1:04:07']);
 });

@@ -1,4 +1,5 @@
 import { classifyCorner } from '../segments/classifyCorner';
+import { formatLocation } from './eventText';
 import { i18n } from './i18n';
 
 /** "Left hairpin" */
@@ -11,11 +12,6 @@ export const getRideName = name => name || i18n.t('rides.recoveredName');
 
 export const joinPhrases = (first, second) => i18n.t('segments.joined', { first, second });
 
-/** "12.4": where the corner lies in the ride that its default name mentions. */
-export function formatRideDistance(segment, formatter) {
-  return formatter.convertDistance(segment.startDistanceM).toFixed(1);
-}
-
 /**
  * A segment's name in two lines, and whole: "Left hairpin", "Lake loop, km 12.4". The rider's own
  * name takes the first line and moves the default name to the second.
@@ -24,8 +20,7 @@ export function describeSegment(segment, formatter) {
   const kindName = getKindName(segment);
   const location = i18n.t('segments.location', {
     rideName: getRideName(segment.referenceRideName),
-    unit: formatter.distanceUnit,
-    distance: formatRideDistance(segment, formatter),
+    location: formatLocation(segment, formatter),
   });
   const defaultName = joinPhrases(kindName, location);
   return segment.name === null

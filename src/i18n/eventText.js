@@ -13,7 +13,7 @@ export function markEstimate(text, isEstimate) {
   return isEstimate ? i18n.t('review.estimate', { value: text }) : text;
 }
 
-/** "km 12.4": where a corner or braking zone begins. */
+/** "km 12.4": where a corner, segment or braking zone begins. */
 export function formatLocation({ startDistanceM }, { convertDistance, distanceUnit }) {
   return i18n.t('review.location', {
     unit: distanceUnit,

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { ErrorState } from '../components/ErrorState';
-import { LoadingState } from '../components/LoadingState';
+import { PendingRideScreen } from '../components/PendingRideScreen';
 import { Screen } from '../components/Screen';
 import { TaskProgress } from '../components/TaskProgress';
 import { useAnalysisJob } from '../data/analysisJobs';
@@ -18,9 +17,9 @@ export function CropScreen({ navigation, route }) {
   const ride = useRide(rideId);
   const job = useAnalysisJob(rideId);
   const [outcome, setOutcome] = useState(null);
-  const isAnalysing = outcome === 'pending' || job?.status === 'running';
+  const isAnalyzing = outcome === 'pending' || job?.status === 'running';
   const overview = useRideOverview(rideId);
-  const series = useRideSeries(rideId, isAnalysing ? null : overview.data?.ride);
+  const series = useRideSeries(rideId, isAnalyzing ? null : overview.data?.ride);
 
   async function handleSubmit(crop) {
     setOutcome('pending');
@@ -32,28 +31,21 @@ export function CropScreen({ navigation, route }) {
     }
   }
 
-  function renderPlaceholder() {
-    if (isAnalysing) {
-      return (
+  const header = { title: t('backup.crop.title'), subtitle: ride.name };
+  if (isAnalyzing) {
+    return (
+      <Screen {...header}>
         <TaskProgress
           progress={job?.progress ?? 1}
           title={t('backup.crop.progressTitle')}
           message={t('backup.crop.progressMessage')}
         />
-      );
-    }
-    const failedRead = [overview, series].find(read => read.isError);
-    return failedRead ? <ErrorState onRetry={failedRead.refetch} /> : <LoadingState />;
-  }
-
-  if (isAnalysing || !overview.data || !series.data) {
-    return (
-      <Screen title={t('backup.crop.title')} subtitle={ride.name}>
-        {renderPlaceholder()}
       </Screen>
     );
   }
-
+  if (!overview.data || !series.data) {
+    return <PendingRideScreen {...header} queries={[overview, series]} />;
+  }
   return (
     <CropEditor
       ride={ride}

@@ -83,7 +83,7 @@ describe('the editor', () => {
 
     await pressButton('My position');
 
-    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
 
   it('requires a name', async () => {

@@ -33,7 +33,7 @@ const MAP_PADDING = { top: 28, right: 68, bottom: 44, left: 32 };
 export function RideSummaryScreen({ navigation, route }) {
   const { rideId } = route.params;
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const { formatDateAndTime } = useFormatter();
   const ride = useRide(rideId);
   const overview = useRideOverview(rideId);
   const isSignedIn = useIsSignedIn();
@@ -47,12 +47,7 @@ export function RideSummaryScreen({ navigation, route }) {
 
   const header = {
     title: ride.name,
-    subtitle: ride.isSample
-      ? t('summary.simulated')
-      : t('summary.startTime', {
-          date: formatDate(ride.startedAt, 'full'),
-          time: formatDate(ride.startedAt, 'time'),
-        }),
+    subtitle: ride.isSample ? t('summary.simulated') : formatDateAndTime(ride.startedAt),
     actions: !ride.isSample && (
       <>
         {isSignedIn && (

@@ -10,6 +10,7 @@ import { ErrorState } from '../components/ErrorState';
 import { IconButton } from '../components/IconButton';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
 import { SectionHeader } from '../components/SectionHeader';
 import { SegmentRow } from '../components/Segment/SegmentRow';
 import { SegmentedControl } from '../components/SegmentedControl';
@@ -17,7 +18,6 @@ import { useSegmentSearch } from '../data/useSegmentSearch';
 import { spacing } from '../theme/dimensions';
 import { LatestRoadCard } from './SegmentList/LatestRoadCard';
 import { NoSegmentsFound } from './SegmentList/NoSegmentsFound';
-import { SegmentSearchField } from './SegmentList/SegmentSearchField';
 
 const MIN_PASS_COUNTS = { repeated: 2, all: 1 };
 // Keeping the first visible row in place would scroll the list when a search changes its rows.
@@ -97,7 +97,12 @@ export function SegmentListScreen({ navigation }) {
       }
     >
       <View style={styles.search}>
-        <SegmentSearchField query={query} onChange={setQuery} />
+        <SearchField
+          label={t('segments.list.search')}
+          placeholder={t('segments.list.searchPlaceholder')}
+          value={query}
+          onChangeText={setQuery}
+        />
       </View>
       <FlashList
         data={segments}

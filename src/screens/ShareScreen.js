@@ -3,12 +3,10 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { Screen } from '../components/Screen';
-import { describeServerError } from '../components/ServerError';
+import { describeServerError, SIGNED_OUT_ERROR } from '../components/ServerError';
 import { useRide } from '../data/rides';
 import { useIsSignedIn } from '../data/session';
 import { ShareForm } from './Share/ShareForm';
-
-const SIGNED_OUT_ERROR = { kind: 'unauthorized' };
 
 export function ShareScreen({ navigation, route }) {
   const { t } = useTranslation();

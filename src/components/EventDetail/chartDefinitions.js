@@ -2,7 +2,6 @@ import { i18n } from '../../i18n/i18n';
 import { darkColors, metricColors } from '../../theme/colors';
 import { LEAN_GAP_MASK, SPEED_GAP_MASK } from './eventSeries';
 
-const OPPOSITE_DIRECTIONS = { left: 'right', right: 'left' };
 // Without it, a fraction of a degree to the other side would add a whole step to the axis.
 const UPRIGHT_TOLERANCE_DEG = 2;
 
@@ -19,13 +18,8 @@ function clampSlightCounterLean(leansDeg) {
 }
 
 /** An EventCharts entry with lean towards `direction` upward. `referenceDeg` has that sign already. */
-export function defineLeanChart({ series, direction, referenceDeg, summary }) {
+export function defineLeanChart({ series, direction, referenceDeg, summary }, { formatSidedLean }) {
   const sign = direction === 'right' ? 1 : -1;
-  function formatValue(leanDeg) {
-    const angle = Math.round(Math.abs(leanDeg));
-    const side = i18n.t(`common.${leanDeg > 0 ? direction : OPPOSITE_DIRECTIONS[direction]}Short`);
-    return angle === 0 ? '0' : i18n.t('review.charts.leanValue', { angle, side });
-  }
   return {
     title: i18n.t('review.charts.lean'),
     lines: buildLines(
@@ -34,7 +28,7 @@ export function defineLeanChart({ series, direction, referenceDeg, summary }) {
       referenceDeg && clampSlightCounterLean(referenceDeg),
     ),
     yStep: 10,
-    formatValue,
+    formatValue: leanDeg => formatSidedLean(sign * leanDeg),
     gapMask: LEAN_GAP_MASK,
     accessibilityLabel: summary,
   };

@@ -3,14 +3,13 @@ import { interpolateAt } from '../../analysis/math/filters';
 import { findRanges } from '../../analysis/math/ranges';
 import { SERIES_FLAGS } from '../../analysis/seriesFlags';
 import { wrapDegrees } from '../../geo/geodesy';
+import { getSampleT } from '../../sharing/seriesSamples';
 import { leanBandColors } from '../../theme/colors';
 
 const CONTEXT_MS = 2500;
 
 export const LEAN_GAP_MASK = SERIES_FLAGS.SENSOR_GAP | SERIES_FLAGS.LEAN_UNRELIABLE;
 export const SPEED_GAP_MASK = SERIES_FLAGS.GPS_GAP;
-
-const getSampleT = (series, index) => series.startT + index * series.intervalMs;
 
 /** An event with some road before and after it. The series reader clamps it to the ride. */
 export function getContextSpan({ startT, endT }) {

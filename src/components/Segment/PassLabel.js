@@ -1,18 +1,17 @@
 import { useFormatter } from '../../data/settings';
 import { getRideName } from '../../i18n/describeSegment';
 import { AppText } from '../AppText';
-import { formatPassDate } from './passDisplay';
 
-/** The name of a pass's ride, above the date of the pass. */
+/** The name of a pass's ride, above the date and time, which tells the laps of one ride apart. */
 export function PassLabel({ pass }) {
-  const formatter = useFormatter();
+  const { formatDateAndTime } = useFormatter();
   return (
     <>
       <AppText variant="strongBody" numberOfLines={1}>
         {getRideName(pass.rideName)}
       </AppText>
       <AppText variant="label" tone="secondaryText">
-        {formatPassDate(pass, formatter)}
+        {formatDateAndTime(pass.riddenAt)}
       </AppText>
     </>
   );

@@ -1,4 +1,3 @@
-import { i18n } from '../../i18n/i18n';
 import { interpolateProfile, POINT_KEYS } from '../../segments/overlayPasses';
 import { mapColors, metricColors } from '../../theme/colors';
 
@@ -9,14 +8,6 @@ export const POINT_COLORS = {
 };
 
 export const getPassKey = pass => `${pass.rideId}/${pass.cornerId}`;
-
-/** With the time of day, which tells the laps of one ride apart. */
-export function formatPassDate(pass, { formatDate }) {
-  return i18n.t('segments.dateAndTime', {
-    date: formatDate(pass.riddenAt, 'full'),
-    time: formatDate(pass.riddenAt, 'time'),
-  });
-}
 
 /** A PassProfile as a RideMap track, coloured by lean. */
 export function buildProfileTrack({ lat, lon, leanDeg }) {

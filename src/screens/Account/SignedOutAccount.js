@@ -2,12 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/Notice';
-import { describeServerError } from '../../components/ServerError';
+import { describeServerError, SIGNED_OUT_ERROR } from '../../components/ServerError';
 import { useIsSessionExpired } from '../../data/session';
 import { CredentialsForm } from './CredentialsForm';
 import { PasswordReset } from './PasswordReset';
-
-const SIGNED_OUT_ERROR = { kind: 'unauthorized' };
 
 /** The forms that lead to a session. Nothing is sent until one of them is submitted. */
 export function SignedOutAccount({ initialMode, wasAccountDeleted, onComplete }) {

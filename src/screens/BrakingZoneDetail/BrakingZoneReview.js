@@ -98,7 +98,8 @@ function getOverlapSpan(zone, corner) {
   return { startT: Math.max(zone.startT, corner.startT), endT: Math.min(zone.endT, corner.endT) };
 }
 
-function defineCharts({ zone, corner, series }, { formatAngle, formatGravity, formatSeconds }, t) {
+function defineCharts({ zone, corner, series }, formatter, t) {
+  const { formatAngle, formatGravity, formatSeconds } = formatter;
   const maxLeanDeg = listSampleTs(series).reduce(
     (maxDeg, sampleT, index) =>
       sampleT >= zone.startT && sampleT <= zone.endT
@@ -123,10 +124,13 @@ function defineCharts({ zone, corner, series }, { formatAngle, formatGravity, fo
         deceleration: formatGravity(zone.peakDecelG).text,
       }),
     },
-    defineLeanChart({
-      series,
-      direction: corner?.direction ?? 'right',
-      summary: t('review.braking.leanSummary', { angle: formatAngle(maxLeanDeg) }),
-    }),
+    defineLeanChart(
+      {
+        series,
+        direction: corner?.direction ?? 'right',
+        summary: t('review.braking.leanSummary', { angle: formatAngle(maxLeanDeg) }),
+      },
+      formatter,
+    ),
   ];
 }

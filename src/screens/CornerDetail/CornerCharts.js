@@ -49,12 +49,15 @@ function defineCharts({ corner, series, bestLines }, formatter, t) {
     exit: formatSpeed(corner.exitSpeed).text,
   });
   return [
-    defineLeanChart({
-      series,
-      direction: corner.direction,
-      referenceDeg: bestLines?.leanDeg,
-      summary: mentionBest(leanSummary),
-    }),
+    defineLeanChart(
+      {
+        series,
+        direction: corner.direction,
+        referenceDeg: bestLines?.leanDeg,
+        summary: mentionBest(leanSummary),
+      },
+      formatter,
+    ),
     defineSpeedChart(
       { series, referenceMps: bestLines?.speedMps, summary: mentionBest(speedSummary) },
       formatter,

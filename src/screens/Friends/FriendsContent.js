@@ -1,11 +1,8 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FieldButton } from '../../components/FieldButton';
+import { SearchField } from '../../components/SearchField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { TextField } from '../../components/TextField';
 import { useListFriendshipsQuery } from '../../data/friendships';
 import { spacing } from '../../theme/dimensions';
 import { FriendList } from './FriendList';
@@ -49,28 +46,12 @@ export function FriendsContent() {
   return (
     <>
       <View style={styles.controls}>
-        <TextField
-          isLabelHidden
+        <SearchField
           ref={searchInputRef}
-          icon={Search}
           label={t('social.friends.search')}
-          placeholder={t('social.friends.search')}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="search"
           maxLength={MAX_SEARCH_LENGTH}
           value={searchText}
           onChangeText={setSearchText}
-          trailing={
-            searchText !== '' && (
-              <FieldButton
-                icon={X}
-                label={t('social.friends.clearSearch')}
-                onPress={() => setSearchText('')}
-              />
-            )
-          }
         />
         {!handlePrefix && (
           <SegmentedControl

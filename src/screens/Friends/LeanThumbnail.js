@@ -1,8 +1,9 @@
 import { memo } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { SvgBike } from '../../components/Bike/SvgBike';
-import { buildArcPath, FULL_ARC_SEGMENTS, listArcSegments } from '../../components/leanArc';
-import { getLeanColor, mapColors } from '../../theme/colors';
+import { buildFullArcPath } from '../../components/leanArc';
+import { LitLeanArcs } from '../../components/LitLeanArcs';
+import { mapColors } from '../../theme/colors';
 import { radii } from '../../theme/dimensions';
 
 const WIDTH = 112;
@@ -13,22 +14,16 @@ const ARC_WIDTH = 5;
 
 /** A small lean gauge, for a list whose items carry no track. Both angles are magnitudes. */
 export const LeanThumbnail = memo(function LeanThumbnail({ leftDeg, rightDeg }) {
-  const renderSegments = (segments, getColor) =>
-    segments.map(({ startDeg, endDeg }) => (
-      <Path
-        key={startDeg}
-        d={buildArcPath(CIRCLE, startDeg, endDeg)}
-        fill="none"
-        stroke={getColor(startDeg)}
-        strokeWidth={ARC_WIDTH}
-      />
-    ));
-
   return (
     <Svg aria-hidden width={WIDTH} height={HEIGHT}>
       <Rect width={WIDTH} height={HEIGHT} rx={radii.field} fill={mapColors.background} />
-      {renderSegments(FULL_ARC_SEGMENTS, () => mapColors.grid)}
-      {renderSegments([-leftDeg, rightDeg].flatMap(listArcSegments), getLeanColor)}
+      <Path
+        d={buildFullArcPath(CIRCLE)}
+        fill="none"
+        stroke={mapColors.grid}
+        strokeWidth={ARC_WIDTH}
+      />
+      <LitLeanArcs circle={CIRCLE} leftDeg={leftDeg} rightDeg={rightDeg} width={ARC_WIDTH} />
       <SvgBike {...BIKE} leanDeg={leftDeg > rightDeg ? -leftDeg : rightDeg} />
     </Svg>
   );

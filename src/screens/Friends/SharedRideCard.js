@@ -15,7 +15,7 @@ export function SharedRideCard({ sharedRide, owner, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAngle, formatDate, formatDistance, formatDuration } = useFormatter();
+  const { formatDate, formatDistance, formatDuration, formatLeanPair } = useFormatter();
   const { summary } = sharedRide;
 
   return (
@@ -49,14 +49,7 @@ export function SharedRideCard({ sharedRide, owner, children }) {
         <StatRow>
           <Stat isSmall label={t('common.stats.distance')} {...formatDistance(summary.distanceM)} />
           <Stat isSmall label={t('common.stats.time')} {...formatDuration(summary.durationS)} />
-          <Stat
-            isSmall
-            label={t('social.feed.maxLean')}
-            value={t('social.feed.leanPair', {
-              left: formatAngle(summary.maxLeanLeftDeg),
-              right: formatAngle(summary.maxLeanRightDeg),
-            })}
-          />
+          <Stat isSmall label={t('common.stats.leanPair')} value={formatLeanPair(summary)} />
         </StatRow>
       </Touchable>
       {children && <View style={[styles.row, styles.footer]}>{children}</View>}

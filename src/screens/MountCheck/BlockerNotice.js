@@ -38,7 +38,7 @@ export function BlockerNotice({ blocker, onChange }) {
             label={t('recording.mountCheck.allow')}
             onPress={handleAllow}
           />
-          <Button isCompact label={t('recording.openSettings')} onPress={handleOpenSettings} />
+          <Button isCompact label={t('common.openSettings')} onPress={handleOpenSettings} />
         </ButtonRow>
       )}
     </Notice>

@@ -1,11 +1,9 @@
-import CircleIcon from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { formatPassDate, getPassKey } from '../../components/Segment/passDisplay';
+import { RadioRow } from '../../components/RadioRow';
+import { getPassKey } from '../../components/Segment/passDisplay';
 import { PassValues } from '../../components/Segment/PassValues';
 import { Sheet } from '../../components/Sheet';
 import { useFormatter } from '../../data/settings';
@@ -16,7 +14,7 @@ const PAGE_SIZE = 30;
 /** Lists `passes` newest first. */
 export function PassPickerSheet({ letter, passes, selectedPass, onSelect, onClose }) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { formatDateAndTime } = useFormatter();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const shownPasses = passes.slice(-shownCount).reverse();
 
@@ -24,13 +22,11 @@ export function PassPickerSheet({ letter, passes, selectedPass, onSelect, onClos
     <Sheet title={t('segments.comparison.choose', { letter })} onClose={onClose}>
       <ListGroup>
         {shownPasses.map(pass => (
-          <ListRow
+          <RadioRow
             key={getPassKey(pass)}
-            role="radio"
-            aria-checked={pass === selectedPass}
-            icon={pass === selectedPass ? CircleCheck : CircleIcon}
+            isSelected={pass === selectedPass}
             title={getRideName(pass.rideName)}
-            subtitle={formatPassDate(pass, formatter)}
+            subtitle={formatDateAndTime(pass.riddenAt)}
             trailing={<PassValues leanDeg={pass.maxLeanDeg} apexSpeed={pass.apexSpeed} />}
             onPress={() => onSelect(pass)}
           />

@@ -60,7 +60,7 @@ export function CenterButtons({ onSelect }) {
             <Button
               isCompact
               variant="secondary"
-              label={t('sharing.editor.openSettings')}
+              label={t('common.openSettings')}
               onPress={() => permissions.openSettings()}
             />
           )}

@@ -119,7 +119,7 @@ function ClockedSlider({ span, corners, timeMs, onSeek }) {
           {elapsedText}
         </AppText>
         <AppText variant="label" tone="secondaryText" maxFontSizeMultiplier={1.3}>
-          {corner && t(`replay.corner.${corner.direction}`, { number: corner.id + 1 })}
+          {corner && t(`common.numberedCorner.${corner.direction}`, { number: corner.id + 1 })}
         </AppText>
         <AppText
           variant="label"

@@ -16,15 +16,11 @@ const MIN_LARGE_STATS_WIDTH = 365;
 
 export const HeroRide = memo(function HeroRide({ ride }) {
   const { t } = useTranslation();
-  const { formatAngle, formatDate, formatDistance, formatDuration } = useFormatter();
+  const { formatDate, formatDistance, formatDuration, formatLeanPair } = useFormatter();
   const overview = useRideOverview(ride.id);
   const [size, handleLayout] = useLayoutSize();
   const isNarrow = size?.width < MIN_LARGE_STATS_WIDTH;
   const date = formatDate(ride.startedAt, 'long');
-  const leanPair = t('rides.leanPair', {
-    left: formatAngle(ride.maxLeanLeftDeg),
-    right: formatAngle(ride.maxLeanRightDeg),
-  });
 
   return (
     <ThemeProvider isAlwaysDark>
@@ -55,7 +51,11 @@ export const HeroRide = memo(function HeroRide({ ride }) {
               label={t('common.stats.time')}
               {...formatDuration(ride.durationS)}
             />
-            <Stat isSmall={isNarrow} label={t('rides.leanBothSides')} value={leanPair} />
+            <Stat
+              isSmall={isNarrow}
+              label={t('common.stats.leanPair')}
+              value={formatLeanPair(ride)}
+            />
           </StatRow>
         </View>
       </View>

@@ -6,7 +6,6 @@ import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { formatPassDate } from '../../components/Segment/passDisplay';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { setPassExcluded } from '../../data/segments';
@@ -17,7 +16,7 @@ import { getRideName } from '../../i18n/describeSegment';
 export function PassOptionsSheet({ pass, onCompare, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const formatter = useFormatter();
+  const { formatDateAndTime } = useFormatter();
   const [hasFailed, setHasFailed] = useState(false);
 
   function handleCountedChange(isCounted) {
@@ -28,7 +27,7 @@ export function PassOptionsSheet({ pass, onCompare, onClose }) {
   return (
     <Sheet
       title={getRideName(pass.rideName)}
-      message={formatPassDate(pass, formatter)}
+      message={formatDateAndTime(pass.riddenAt)}
       onClose={onClose}
     >
       <ListGroup>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { formatPassDate } from '../../components/Segment/passDisplay';
 import { PassLabel } from '../../components/Segment/PassLabel';
 import { PassValues } from '../../components/Segment/PassValues';
 import { Touchable } from '../../components/Touchable';
@@ -24,9 +23,9 @@ function listTags(pass, { bestLeanPass, bestApexPass }) {
 
 export function PassRow({ pass, bests, onOpen, onOpenOptions }) {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { formatDateAndTime } = useFormatter();
   const rideName = getRideName(pass.rideName);
-  const date = formatPassDate(pass, formatter);
+  const date = formatDateAndTime(pass.riddenAt);
 
   return (
     <Card style={styles.card}>

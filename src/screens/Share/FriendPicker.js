@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import Search from 'lucide-react-native/icons/search';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { SearchField } from '../../components/SearchField';
 import { SectionHeader } from '../../components/SectionHeader';
-import { TextField } from '../../components/TextField';
 import { createStyleHook } from '../../theme/createStyleHook';
 import { useTheme } from '../../theme/ThemeProvider';
 
@@ -56,14 +55,9 @@ export function FriendPicker({ users, selectedIds, onChange }) {
     <>
       <SectionHeader title={t('sharing.share.chooseFriends')} />
       {isSearchable && (
-        <TextField
-          isLabelHidden
-          icon={Search}
+        <SearchField
           label={t('sharing.share.searchFriends')}
-          placeholder={t('sharing.share.searchFriends')}
           hint={t('sharing.share.searchHint', { count: users.length, limit: MAX_RECIPIENT_COUNT })}
-          autoCapitalize="none"
-          autoCorrect={false}
           value={searchText}
           onChangeText={setSearchText}
         />

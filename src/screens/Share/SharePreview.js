@@ -18,7 +18,7 @@ export function SharePreview({ ride, preview: { sharedRide, track, removedTrack 
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatAngle, formatDistance, formatLength } = useFormatter();
+  const { formatDistance, formatLeanPair, formatLength } = useFormatter();
   const { trimM } = useSettings();
   const { data: zones = NO_ZONES } = useListZonesQuery();
   const layers = useMemo(
@@ -62,11 +62,7 @@ export function SharePreview({ ride, preview: { sharedRide, track, removedTrack 
             label={t('sharing.share.hidden')}
             {...formatDistance(Math.max(0, ride.distanceM - summary.distanceM))}
           />
-          <Stat
-            isSmall
-            label={t('sharing.share.maxLean')}
-            value={[summary.maxLeanLeftDeg, summary.maxLeanRightDeg].map(formatAngle).join(' / ')}
-          />
+          <Stat isSmall label={t('common.stats.leanPair')} value={formatLeanPair(summary)} />
         </StatRow>
       )}
       <ListGroup>

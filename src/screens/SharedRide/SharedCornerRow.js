@@ -28,7 +28,7 @@ export function SharedCornerRow({ corner, number, isSelected, onPress }) {
       </View>
       <View style={styles.text}>
         <AppText variant="strongBody">
-          {t(`social.sharedRide.corner.${corner.direction}`, { number })}
+          {t(`common.numberedCorner.${corner.direction}`, { number })}
         </AppText>
         <AppText variant="label" tone="secondaryText">
           {t('social.sharedRide.speeds', {

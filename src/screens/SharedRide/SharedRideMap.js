@@ -21,7 +21,7 @@ export function SharedRideMap({ sharedRide, cornerIndex, onClearCorner, style })
       return null;
     }
     const { lat, lon } = location.apex;
-    const label = t(`social.sharedRide.corner.${corner.direction}`, { number: cornerIndex + 1 });
+    const label = t(`common.numberedCorner.${corner.direction}`, { number: cornerIndex + 1 });
     return {
       ride: { ...summary, maxLeanLeftAt: null, maxLeanRightAt: null },
       fitPositions: location.points,
