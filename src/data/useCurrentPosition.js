@@ -41,9 +41,14 @@ export function useCurrentPosition(onPosition) {
 
   async function requestPosition() {
     const isPrecise = ({ location }) => location === 'precise';
-    const isAllowed =
-      isPrecise(await permissions.getStatus()) || isPrecise(await permissions.requestLocation());
-    setStatus(isAllowed ? 'locating' : 'denied');
+    try {
+      const isAllowed =
+        isPrecise(await permissions.getStatus()) || isPrecise(await permissions.requestLocation());
+      setStatus(isAllowed ? 'locating' : 'denied');
+    } catch (error) {
+      console.warn('The location permission request failed', error);
+      setStatus('unavailable');
+    }
   }
 
   return { status, requestPosition };

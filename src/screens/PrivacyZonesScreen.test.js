@@ -86,6 +86,17 @@ describe('the editor', () => {
     expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });
 
+  it('says so when the permission request fails', async () => {
+    const { permissions } = await openZones();
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    await pressButton('Add a zone');
+    jest.spyOn(permissions, 'getStatus').mockRejectedValueOnce(new Error('no activity'));
+
+    await pressButton('My position');
+
+    expect(screen.getByText(/^Your position could not be found/)).toBeOnTheScreen();
+  });
+
   it('requires a name', async () => {
     await openHomeZone();
 

@@ -26,6 +26,9 @@ export function CenterButtons({ onSelect }) {
 
   const formatRideDate = ({ startedAt }) => formatDate(startedAt, 'long');
 
+  const handleOpenSettings = () =>
+    permissions.openSettings().catch(error => console.warn('Could not open the settings', error));
+
   function handleRoutePress({ startAt }) {
     setIsRideListOpen(false);
     onSelect(startAt);
@@ -61,7 +64,7 @@ export function CenterButtons({ onSelect }) {
               isCompact
               variant="secondary"
               label={t('common.openSettings')}
-              onPress={() => permissions.openSettings()}
+              onPress={handleOpenSettings}
             />
           )}
         </Notice>
