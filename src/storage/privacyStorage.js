@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import * as v from 'valibot';
 import { getDistanceM } from '../geo/geodesy';
 import { createOffset, getHiddenCircles, MAX_OFFSET_M } from '../sharing/hiddenCircles';
+import { createRangeSchema } from './createRangeSchema';
 import { createTaskQueue } from './createTaskQueue';
 import { readSettings } from './settingsStorage';
 
@@ -9,8 +10,6 @@ const PRIVACY_KEY = 'privacy/v1';
 
 export const ZONE_RADIUS_RANGE_M = { min: 100, max: 1000 };
 export const MAX_ZONE_NAME_LENGTH = 40;
-
-const createRangeSchema = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
 const offsetSchema = v.pipe(
   v.object({ eastM: v.number(), northM: v.number() }),
@@ -57,15 +56,15 @@ export async function readPrivacy(keyValueStore) {
 /**
  * Returns the circles to remove from a ride. The offset for starts and ends is created on first
  * use and stored before any circle depends on it.
- * @param {object} analysedRide `Analysis.ride`.
+ * @param {object} analyzedRide `Analysis.ride`.
  * @returns {Promise<import('../sharing/hiddenCircles').Circle[]>}
  */
-export async function readHiddenCircles(keyValueStore, analysedRide) {
+export async function readHiddenCircles(keyValueStore, analyzedRide) {
   const { trimM } = await readSettings(keyValueStore);
   const privacy = await updatePrivacy(keyValueStore, stored =>
     stored.endpointOffset ? stored : { ...stored, endpointOffset: createSecretOffset() },
   );
-  return getHiddenCircles(analysedRide, { ...privacy, trimM });
+  return getHiddenCircles(analyzedRide, { ...privacy, trimM });
 }
 
 /**

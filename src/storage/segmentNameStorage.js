@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { decodeCourse } from '../segments/course';
+import { createRangeSchema } from './createRangeSchema';
 
 const KEY_PREFIX = 'segmentName/v1/';
 const MAX_ENCODED_PATH_LENGTH = 200;
@@ -8,7 +9,6 @@ const MAX_ENCODED_PATH_LENGTH = 200;
 const MAX_SEGMENT_NAME_LENGTH = 80;
 
 const hasTwoPositions = encodedPath => decodeCourse({ encodedPath }).positions.length >= 2;
-const createRangeSchema = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
 /**
  * A name that the rider gave a corner. It carries the corner's course instead of a segment id, so

@@ -22,24 +22,24 @@ const getExclusions = ride => ride.excludedApexTs.join();
 
 /**
  * Compares the manifest with the rides as they are now.
- * @returns {{deletedRideIds: string[], analysedRides: object[], editedRides: object[]}|null} Null
- * when they agree. `analysedRides` are new or re-analysed, `editedRides` differ in exclusions only.
+ * @returns {{deletedRideIds: string[], analyzedRides: object[], editedRides: object[]}|null} Null
+ * when they agree. `analyzedRides` are new or re-analysed, `editedRides` differ in exclusions only.
  */
 export function findRideChanges(manifest, ridesById) {
   const deletedRideIds = Object.keys(manifest.rides).filter(id => !ridesById.has(id));
-  const analysedRides = [];
+  const analyzedRides = [];
   const editedRides = [];
   for (const ride of ridesById.values()) {
     const entry = manifest.rides[ride.id];
     if (entry?.revision !== getRevision(ride)) {
-      analysedRides.push(ride);
+      analyzedRides.push(ride);
     } else if (entry.cellIds.length > 0 && entry.exclusions !== getExclusions(ride)) {
       editedRides.push(ride);
     }
   }
-  analysedRides.sort((a, b) => a.startedAt - b.startedAt);
-  const changeCount = deletedRideIds.length + analysedRides.length + editedRides.length;
-  return changeCount === 0 ? null : { deletedRideIds, analysedRides, editedRides };
+  analyzedRides.sort((a, b) => a.startedAt - b.startedAt);
+  const changeCount = deletedRideIds.length + analyzedRides.length + editedRides.length;
+  return changeCount === 0 ? null : { deletedRideIds, analyzedRides, editedRides };
 }
 
 /**
@@ -47,7 +47,7 @@ export function findRideChanges(manifest, ridesById) {
  * @returns {Promise<{manifest: Manifest, changedCells: Map<string, object>}>} What to store.
  */
 export async function updateSegmentIndex({ manifest, changes, ridesById, rideStore, readCell }) {
-  const { deletedRideIds, analysedRides, editedRides } = changes;
+  const { deletedRideIds, analyzedRides, editedRides } = changes;
   const entries = { ...manifest.rides };
   const cells = new Map();
   const changedCellIds = new Set();
@@ -66,12 +66,12 @@ export async function updateSegmentIndex({ manifest, changes, ridesById, rideSto
     }
   };
 
-  const staleRideIds = new Set([...deletedRideIds, ...analysedRides.map(ride => ride.id)]);
+  const staleRideIds = new Set([...deletedRideIds, ...analyzedRides.map(ride => ride.id)]);
   const staleCellIds = new Set([...staleRideIds].flatMap(id => entries[id]?.cellIds ?? []));
   await changeCells([...staleCellIds], cell => removeRidePasses(cell, staleRideIds));
   staleRideIds.forEach(id => delete entries[id]);
 
-  for (const ride of analysedRides) {
+  for (const ride of analyzedRides) {
     const revision = getRevision(ride);
     // One unreadable ride must not close the tab. It gets no revision, so the next call retries it.
     const corners = revision === null ? [] : await readCorners(ride.id).catch(() => null);

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { createRangeSchema } from '../createRangeSchema';
 import { TransferError } from '../fileTransfer';
 import { privacySchema } from '../privacyStorage';
 import { RIDE_ID_PATTERN } from '../rides/rideRecord';
@@ -13,7 +14,7 @@ const FORMAT_VERSION = 1;
 export const RIDE_FILE_NAME_PATTERN = /^[a-z]+\.\d+\.(?:bin|json|json\.tmp)$/;
 
 const MAX_EPOCH_MS = 8.64e15;
-const epochMsSchema = v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_EPOCH_MS));
+const epochMsSchema = createRangeSchema(0, MAX_EPOCH_MS);
 const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const measureSchema = v.nullable(v.number());
 const positionSchema = v.nullable(v.object({ lat: v.number(), lon: v.number() }));
@@ -70,7 +71,7 @@ const manifestSchema = v.object({
   createdAt: epochMsSchema,
   settings: v.object({
     units: v.nullable(v.picklist(['metric', 'imperial'])),
-    trimM: v.pipe(v.number(), v.minValue(TRIM_RANGE_M.min), v.maxValue(TRIM_RANGE_M.max)),
+    trimM: createRangeSchema(TRIM_RANGE_M.min, TRIM_RANGE_M.max),
     firmMountDefault: v.boolean(),
   }),
   privacy: privacySchema,
