@@ -19,11 +19,11 @@ function getLimits({ sections, curvature }) {
   );
   const movingSections = sections.filter(({ type }) => type !== 'stop');
   movingSections.forEach((section, index) => {
-    const neighbours = movingSections.slice(Math.max(0, index - 1), index + 2);
+    const neighbors = movingSections.slice(Math.max(0, index - 1), index + 2);
     // The transitions of a bend are ridden at up to the speed of the adjacent sections.
     const speedMps =
       section.type === 'bend'
-        ? Math.max(...neighbours.map(neighbour => neighbour.speedMps))
+        ? Math.max(...neighbors.map(neighbor => neighbor.speedMps))
         : section.speedMps;
     const range = [section.startIndex, section.endIndex + 1];
     speed.fill(speedMps, ...range);

@@ -17,7 +17,7 @@ export function subscribeToEvents({ url, tokenStore, createWebSocket, onEvent, o
   let retryTimer;
   let socket;
 
-  async function connect() {
+  async function openSocket() {
     const token = await tokenStore.read();
     if (!isSubscribed || !token) {
       return;
@@ -39,12 +39,12 @@ export function subscribeToEvents({ url, tokenStore, createWebSocket, onEvent, o
         return;
       }
       // Jitter keeps every phone from reconnecting at once after a server restart.
-      retryTimer = setTimeout(connect, retryDelayMs * (0.5 + Math.random() / 2));
+      retryTimer = setTimeout(openSocket, retryDelayMs * (0.5 + Math.random() / 2));
       retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
     };
   }
 
-  connect();
+  openSocket();
   return () => {
     isSubscribed = false;
     clearTimeout(retryTimer);

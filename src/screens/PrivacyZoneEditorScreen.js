@@ -20,10 +20,10 @@ import { EditorMap } from './PrivacyZoneEditor/EditorMap';
 import { ExposedSharesDialog } from './PrivacyZoneEditor/ExposedSharesDialog';
 import { useZoneEditor } from './PrivacyZoneEditor/useZoneEditor';
 
-const NEW_ZONE_VALUES = { name: '', centre: null, radiusM: 300 };
+const NEW_ZONE_VALUES = { name: '', center: null, radiusM: 300 };
 const RADIUS_STEP_M = 50;
 
-const toFormValues = ({ name, lat, lon, radiusM }) => ({ name, centre: { lat, lon }, radiusM });
+const toFormValues = ({ name, lat, lon, radiusM }) => ({ name, center: { lat, lon }, radiusM });
 
 export function PrivacyZoneEditorScreen({ route }) {
   const zone = route.params?.zone;
@@ -41,24 +41,24 @@ export function PrivacyZoneEditorScreen({ route }) {
     name: 'name',
     rules: { validate: text => text.trim() !== '' || t('common.nameRequired') },
   });
-  const { field: centre } = useController({
+  const { field: center } = useController({
     control,
-    name: 'centre',
-    rules: { required: t('sharing.editor.centreRequired') },
+    name: 'center',
+    rules: { required: t('sharing.editor.centerRequired') },
   });
   const { field: radius } = useController({ control, name: 'radiusM' });
 
   const { errors, isDirty, isSubmitting } = formState;
-  const errorMessage = errors.centre?.message ?? (editor.hasSaveFailed && t('common.saveFailed'));
+  const errorMessage = errors.center?.message ?? (editor.hasSaveFailed && t('common.saveFailed'));
 
-  function handleCentreSelect(position) {
-    centre.onChange(position);
+  function handleCenterSelect(position) {
+    center.onChange(position);
     setFrame(getZoneFrame({ ...position, radiusM: radius.value }));
   }
 
   function handleRadiusComplete(radiusM) {
-    if (centre.value) {
-      setFrame(getZoneFrame({ ...centre.value, radiusM }));
+    if (center.value) {
+      setFrame(getZoneFrame({ ...center.value, radiusM }));
     }
   }
 
@@ -66,7 +66,7 @@ export function PrivacyZoneEditorScreen({ route }) {
     <Screen
       isScrollable={false}
       title={zone ? t('sharing.editor.editTitle') : t('sharing.editor.addTitle')}
-      subtitle={centre.value ? t('sharing.editor.moveHint') : t('sharing.editor.placeHint')}
+      subtitle={center.value ? t('sharing.editor.moveHint') : t('sharing.editor.placeHint')}
       actions={
         zone && (
           <IconButton
@@ -89,11 +89,11 @@ export function PrivacyZoneEditorScreen({ route }) {
     >
       <EditorMap
         zoneId={zone?.id}
-        centre={centre.value}
+        center={center.value}
         radiusM={radius.value}
         frame={frame}
         onPress={position =>
-          centre.value ? centre.onChange(position) : handleCentreSelect(position)
+          center.value ? center.onChange(position) : handleCenterSelect(position)
         }
       />
       <ScrollView
@@ -101,7 +101,7 @@ export function PrivacyZoneEditorScreen({ route }) {
         style={styles.form}
         contentContainerStyle={styles.fields}
       >
-        <CenterButtons onSelect={handleCentreSelect} />
+        <CenterButtons onSelect={handleCenterSelect} />
         <TextField
           label={t('common.name')}
           placeholder={t('sharing.editor.namePlaceholder')}

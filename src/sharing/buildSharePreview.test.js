@@ -18,8 +18,8 @@ async function previewRecording(recording, { crop = null, trimM = 300 } = {}) {
   return { ride, ...(await buildSharePreview({ ride: STORED_RIDE, series, corners, circles })) };
 }
 
-const doesUploadTouch = ({ sharedRide }, centre) =>
-  doesTrackTouchCircle(decodeSharedTrack(sharedRide.track), { ...centre, radiusM: 440 });
+const doesUploadTouch = ({ sharedRide }, center) =>
+  doesTrackTouchCircle(decodeSharedTrack(sharedRide.track), { ...center, radiusM: 440 });
 
 it('draws the uploaded points', async () => {
   const { sharedRide, track } = await previewRecording(simulateRideFromHome().recording);

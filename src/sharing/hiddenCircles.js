@@ -26,12 +26,12 @@ export function createOffset(areaFraction, angleFraction) {
 /**
  * Returns the circles to remove from a ride: one for each zone, and one around each of the
  * recorded and the cropped ends. Throws on a non-finite input, which would otherwise hide nothing.
- * @param {object} analysedRide `Analysis.ride`. Its ends are null only when it has no fix at all.
+ * @param {object} analyzedRide `Analysis.ride`. Its ends are null only when it has no fix at all.
  * @param {{trimM: number, endpointOffset: Offset, zones: (Circle & {offset: Offset})[]}} privacy
  * @returns {Circle[]}
  */
-export function getHiddenCircles(analysedRide, { trimM, endpointOffset, zones }) {
-  const { recordedStartAt, recordedEndAt, startAt, endAt } = analysedRide;
+export function getHiddenCircles(analyzedRide, { trimM, endpointOffset, zones }) {
+  const { recordedStartAt, recordedEndAt, startAt, endAt } = analyzedRide;
   const endpoints = [recordedStartAt, recordedEndAt, startAt, endAt].filter(end => end !== null);
   return [
     ...endpoints.map(endpoint => createHiddenCircle(endpoint, trimM, endpointOffset)),
@@ -39,12 +39,12 @@ export function getHiddenCircles(analysedRide, { trimM, endpointOffset, zones })
   ];
 }
 
-function createHiddenCircle(centre, radiusM, offset) {
-  if (![centre.lat, centre.lon, radiusM, offset.eastM, offset.northM].every(Number.isFinite)) {
-    throw new RangeError(`centre, offset and radiusM must be finite; radiusM is ${radiusM}`);
+function createHiddenCircle(center, radiusM, offset) {
+  if (![center.lat, center.lon, radiusM, offset.eastM, offset.northM].every(Number.isFinite)) {
+    throw new RangeError(`center, offset and radiusM must be finite; radiusM is ${radiusM}`);
   }
   return {
-    ...offsetPosition(centre, offset),
+    ...offsetPosition(center, offset),
     radiusM: radiusM + MAX_OFFSET_M + ROUNDING_MARGIN_M,
   };
 }

@@ -26,7 +26,7 @@ const scenario = fc
     trimM: fc.integer({ min: 100, max: 2000 }),
     endpointOffset: offset,
     zones: fc.array(
-      fc.record({ centre: waypoint, radiusM: fc.integer({ min: 100, max: 1000 }), offset }),
+      fc.record({ center: waypoint, radiusM: fc.integer({ min: 100, max: 1000 }), offset }),
       { maxLength: 4 },
     ),
   })
@@ -39,7 +39,7 @@ function buildScenario({ origin, waypoints, speedMps, uncroppedEnds, ...privacy 
   if (uncroppedEnds) {
     [ride.recordedStartAt, ride.recordedEndAt] = uncroppedEnds.map(toPosition);
   }
-  const zones = privacy.zones.map(zone => ({ ...zone, ...toPosition(zone.centre) }));
+  const zones = privacy.zones.map(zone => ({ ...zone, ...toPosition(zone.center) }));
   const endCircles = Object.values(ride).map(end => ({ ...end, radiusM: privacy.trimM }));
   return {
     series,

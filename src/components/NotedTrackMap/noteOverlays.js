@@ -6,14 +6,14 @@ const MAX_MARKED_NOTE_COUNT = 10;
 
 /**
  * Marks each note's span on the map: a line from the last track point before it to the first one
- * after it, and a marker if the notes are few. Low calibration concerns no place and is left out.
+ * after it, and a marker if the notes are few. Low calibration has no position and is left out.
  */
 export function buildNoteOverlays(notes, track, getLabel) {
   const points = track.flat();
-  const placedNotes =
+  const locatedNotes =
     points.length > 0 ? notes.filter(note => note.kind !== 'calibration_low') : [];
   const color = metricColors.throttle;
-  const spans = placedNotes.map(note => {
+  const spans = locatedNotes.map(note => {
     const firstInsideIndex = points.findIndex(point => point.t > note.startT);
     const firstAfterIndex = points.findIndex(point => point.t >= note.endT);
     const startIndex =
@@ -23,7 +23,7 @@ export function buildNoteOverlays(notes, track, getLabel) {
       firstAfterIndex === -1 ? undefined : Math.max(firstAfterIndex, startIndex) + 1,
     );
   });
-  const markedNotes = placedNotes.length <= MAX_MARKED_NOTE_COUNT ? placedNotes : [];
+  const markedNotes = locatedNotes.length <= MAX_MARKED_NOTE_COUNT ? locatedNotes : [];
 
   return {
     tracks: spans.map(span => ({ points: span, color, width: 2 })),
@@ -32,7 +32,7 @@ export function buildNoteOverlays(notes, track, getLabel) {
       lat: spans[index][0].lat,
       lon: spans[index][0].lon,
       color,
-      label: placedNotes.length <= MAX_LABELED_NOTE_COUNT ? getLabel(note) : undefined,
+      label: locatedNotes.length <= MAX_LABELED_NOTE_COUNT ? getLabel(note) : undefined,
     })),
   };
 }

@@ -56,7 +56,7 @@ function getMatchState(ride, corner, segment) {
   if (ride.isSample) {
     return 'sample';
   }
-  return corner.path === null ? 'unplaced' : 'pending';
+  return corner.path === null ? 'noPosition' : 'pending';
 }
 
 function BrakingRow({ zone, onPress }) {

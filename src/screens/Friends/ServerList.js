@@ -17,7 +17,7 @@ export function ServerList({ queries, items, renderItem, header, emptyState, ...
   const [isRefreshing, setIsRefreshing] = useState(false);
   const isLoaded = queries.every(query => query.data !== undefined);
 
-  async function refresh() {
+  async function refetchQueries() {
     setIsRefreshing(true);
     await Promise.all(queries.map(query => query.refetch()));
     setIsRefreshing(false);
@@ -28,7 +28,7 @@ export function ServerList({ queries, items, renderItem, header, emptyState, ...
     refreshControl: (
       <RefreshControl
         refreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={refetchQueries}
         tintColor={colors.accentText}
         colors={[colors.accentText]}
         progressBackgroundColor={colors.card}
@@ -47,7 +47,7 @@ export function ServerList({ queries, items, renderItem, header, emptyState, ...
     );
     return (
       <ScrollView tabIndex={0} contentContainerStyle={[styles.list, styles.fill]} {...scrollProps}>
-        {error ? <ServerErrorState error={error} onRetry={refresh} /> : content}
+        {error ? <ServerErrorState error={error} onRetry={refetchQueries} /> : content}
       </ScrollView>
     );
   }
@@ -61,7 +61,7 @@ export function ServerList({ queries, items, renderItem, header, emptyState, ...
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.header}>
-          {error && <ServerErrorNotice error={error} onRetry={refresh} />}
+          {error && <ServerErrorNotice error={error} onRetry={refetchQueries} />}
           {header}
         </View>
       }

@@ -7,14 +7,14 @@ import { mapColors } from '../../theme/colors';
 import { createStyleHook } from '../../theme/createStyleHook';
 
 /** The zone being edited among the others. Without a `frame` it shows the latest ride. */
-export function EditorMap({ zoneId, centre, radiusM, frame, onPress }) {
+export function EditorMap({ zoneId, center, radiusM, frame, onPress }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { data: zones } = useListZonesQuery();
   const { routes, tracks } = useRecentRoutes();
 
   const defaultFrame = useMemo(() => routes[0]?.track.flat(), [routes]);
-  const markers = useMemo(() => (centre ? [{ id: 'centre', ...centre }] : []), [centre]);
+  const markers = useMemo(() => (center ? [{ id: 'center', ...center }] : []), [center]);
   const circles = useMemo(() => {
     const otherCircles = (zones ?? [])
       .filter(({ id }) => id !== zoneId)

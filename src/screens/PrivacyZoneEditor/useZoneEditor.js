@@ -33,8 +33,8 @@ export function useZoneEditor(storedZone) {
     );
   }
 
-  async function saveZone({ name, centre, radiusM }) {
-    const zone = { id: storedZone?.id, name: name.trim(), ...centre, radiusM };
+  async function saveZone({ name, center, radiusM }) {
+    const zone = { id: storedZone?.id, name: name.trim(), ...center, radiusM };
     const { error } = await storeZone(zone);
     if (!error) {
       await checkShares(zone);

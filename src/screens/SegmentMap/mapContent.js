@@ -26,12 +26,12 @@ export function sortByDistance(items, position, getPosition = getSegmentPosition
 /** The largest group of neighbouring corners on the latest ride among `segments`. */
 export function findDensestCluster(segments) {
   const candidates = listLatestRideSegments(segments);
-  const listNeighbours = position =>
+  const listNeighbors = position =>
     candidates.filter(
       segment => getPlanarDistanceM(position, getSegmentPosition(segment)) <= CLUSTER_RADIUS_M,
     );
   return candidates
-    .map(segment => listNeighbours(getSegmentPosition(segment)))
+    .map(segment => listNeighbors(getSegmentPosition(segment)))
     .reduce((largest, cluster) => (cluster.length > largest.length ? cluster : largest), []);
 }
 
