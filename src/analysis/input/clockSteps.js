@@ -78,7 +78,13 @@ export function repairFixClock(fixes, motionSteps) {
       repaired.push(offsetMs === 0 ? fix : { ...fix, timestampMs: fix.timestampMs - offsetMs });
     }
   });
-  return repaired.sort((first, second) => first.timestampMs - second.timestampMs);
+  // Hermes sorts an ordered array no faster than any other.
+  const isOrdered = repaired.every(
+    (fix, index) => index === 0 || repaired[index - 1].timestampMs <= fix.timestampMs,
+  );
+  return isOrdered
+    ? repaired
+    : repaired.sort((first, second) => first.timestampMs - second.timestampMs);
 }
 
 function getFixIntervalMs(fixes) {

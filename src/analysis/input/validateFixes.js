@@ -1,5 +1,4 @@
 import { getDistanceM, getHeadingDeg } from '../../geo/geodesy';
-import { mergeRanges } from '../math/ranges';
 import { getMean } from '../math/statistics';
 import { MAX_FIX_ACCURACY_M } from '../thresholds';
 
@@ -76,14 +75,16 @@ function thinFixes(fixes) {
 }
 
 function dropStrayFixes(fixes) {
-  const runs = mergeRanges(
-    fixes.map((_, index) => ({ start: index, end: index + 1 })),
-    (_, { start }) => isReachable(fixes[start - 1], fixes[start]),
-  );
-  const longRuns = runs.filter(run => run.end - run.start > MAX_STRAY_RUN_LENGTH);
-  const retained = (longRuns.length > 0 ? longRuns : runs).flatMap(run =>
-    fixes.slice(run.start, run.end),
-  );
+  const runs = [];
+  fixes.forEach((fix, index) => {
+    if (index > 0 && isReachable(fixes[index - 1], fix)) {
+      runs[runs.length - 1].push(fix);
+    } else {
+      runs.push([fix]);
+    }
+  });
+  const longRuns = runs.filter(run => run.length > MAX_STRAY_RUN_LENGTH);
+  const retained = (longRuns.length > 0 ? longRuns : runs).flat();
   const isFirstStale =
     retained.length > 2 &&
     retained[1].timestampMs - retained[0].timestampMs >
