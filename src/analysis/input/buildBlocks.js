@@ -36,10 +36,12 @@ export function buildBlocks({ startT, length, force, rate, fixes }) {
     const turnRate = hasGnss
       ? clamp(end.courseRad - start.courseRad, -maxTurnRate, maxTurnRate)
       : 0;
+    const startBin = index * BINS_PER_BLOCK;
+    const endBin = Math.min(length, startBin + BINS_PER_BLOCK);
     blocks.push({
       index,
-      force: getBlockMean(force, index),
-      rate: getBlockMean(rate, index),
+      force: getBlockMean(force, startBin, endBin),
+      rate: getBlockMean(rate, startBin, endBin),
       hasGnss,
       speedMps,
       forwardMps2: hasGnss ? end.speedMps - start.speedMps : 0,
@@ -60,9 +62,7 @@ export function buildBlocks({ startT, length, force, rate, fixes }) {
   return blocks;
 }
 
-function getBlockMean({ x, y, z }, blockIndex) {
-  const start = blockIndex * BINS_PER_BLOCK;
-  const end = Math.min(x.length, start + BINS_PER_BLOCK);
+function getBlockMean({ x, y, z }, start, end) {
   let sumX = 0;
   let sumY = 0;
   let sumZ = 0;
@@ -79,10 +79,12 @@ function getBlockMean({ x, y, z }, blockIndex) {
 function createGnssSampler(fixes) {
   let index = 0;
   let courseRad = 0;
+  let turnRad = getTurnRad(fixes[0], fixes[1]);
   return timestampMs => {
     while (index < fixes.length - 1 && fixes[index + 1].timestampMs <= timestampMs) {
-      courseRad += getTurnRad(fixes[index], fixes[index + 1]);
       index++;
+      courseRad += turnRad;
+      turnRad = getTurnRad(fixes[index], fixes[index + 1] ?? fixes[index]);
     }
     const from = fixes[index];
     const to = fixes[index + 1];
@@ -96,7 +98,7 @@ function createGnssSampler(fixes) {
     const speedMps = from.speedMps + (to.speedMps - from.speedMps) * fraction;
     return {
       speedMps: isCovered ? speedMps : guessGapSpeed(from, to, fraction, speedMps),
-      courseRad: courseRad + getTurnRad(from, to) * fraction,
+      courseRad: courseRad + turnRad * fraction,
       isCovered,
     };
   };
