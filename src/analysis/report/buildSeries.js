@@ -2,7 +2,7 @@ import { DEGREES_PER_RADIAN } from '../../geo/geodesy';
 import { BINS_PER_BLOCK, GRAVITY_MPS2, INTERVAL_MS, INTERVAL_S } from '../constants';
 import { computeMovingAverage, smoothPreservingPeaks } from '../math/filters';
 import { findRangesBelow, setFlags } from '../math/ranges';
-import { clamp, getQuantile } from '../math/statistics';
+import { clamp } from '../math/statistics';
 import { SERIES_FLAGS } from '../seriesFlags';
 import { MAX_RIDING_LEAN_DEG, MIN_GPS_GAP_MS, MIN_RIDING_SPEED_MPS } from '../thresholds';
 import { buildPath } from './buildPath';
@@ -75,16 +75,16 @@ export function buildSeries(input, attitude, spans) {
 }
 
 function smoothRoll({ roll, blocks }) {
-  const isNoisy = getMedianNoise(blocks, 'rollNoise') > HIGH_ROLL_NOISE;
+  const isNoisy = isMedianNoiseAbove(blocks, 'rollNoise', HIGH_ROLL_NOISE);
   return smoothPreservingPeaks(isNoisy ? computeMovingAverage(roll, HIGH_ROLL_NOISE_RADIUS) : roll);
 }
 
-function getMedianNoise(blocks, name) {
+function isMedianNoiseAbove(blocks, name, limit) {
   const moving = blocks.filter(
     block => block.isMeasured && block.source.speedMps > MIN_RIDING_SPEED_MPS,
   );
-  const densities = moving.map(block => block[name]);
-  return getQuantile(densities, 0.5);
+  const noisyCount = moving.filter(block => block[name] > limit).length;
+  return noisyCount > 0 && noisyCount >= moving.length / 2;
 }
 
 function flagSpans(flags, { gpsGaps, sensorGaps, uncalibratedRanges }, disturbedRanges) {
@@ -115,7 +115,7 @@ function flagSpans(flags, { gpsGaps, sensorGaps, uncalibratedRanges }, disturbed
 
 /** The fused speed follows the accelerometer between fixes, and has no gravity or grade in it. */
 function differentiateSpeed(speedMps, blocks) {
-  const radius = getMedianNoise(blocks, 'forwardNoise') > HIGH_FORWARD_NOISE ? 3 : 2;
+  const radius = isMedianNoiseAbove(blocks, 'forwardNoise', HIGH_FORWARD_NOISE) ? 3 : 2;
   const accelerationG = new Float32Array(speedMps.length);
   const factor = 1 / (2 * radius * INTERVAL_S * GRAVITY_MPS2);
   for (let index = speedMps.length - radius - 1; index >= radius; index--) {
