@@ -94,7 +94,7 @@ function describeCorner(series, heading, span, previousSpan, id) {
     id,
     direction: span.sign > 0 ? 'right' : 'left',
     startT: getTimeAt(series, startPosition),
-    turnInT: getTimeAt(series, findTurnIn(span, apex, previousSpan) ?? startPosition),
+    turnInT: getTimeAt(series, findTurnIn(series, span, apex, previousSpan) ?? startPosition),
     apexT: getTimeAt(series, apex),
     throttleOnT: throttleOn === null ? null : getTimeAt(series, throttleOn),
     endT: getTimeAt(series, endPosition),
@@ -130,10 +130,11 @@ function findApex({ leanDeg, flags }, { start, end, sign }) {
  * Where the lean rate first exceeds the threshold in the roll that leads into the corner. In a
  * change of direction that roll begins at the end of the previous corner.
  */
-function findTurnIn({ start, getLean }, apex, previousSpan) {
+function findTurnIn({ leanDeg }, { start, sign }, apex, previousSpan) {
+  const factor = sign / (10 * INTERVAL_S);
   const getRate = index =>
-    (2 * (getLean(index + 2) - getLean(index - 2)) + getLean(index + 1) - getLean(index - 1)) /
-    (10 * INTERVAL_S);
+    factor *
+    (2 * (leanDeg[index + 2] - leanDeg[index - 2]) + leanDeg[index + 1] - leanDeg[index - 1]);
   const earliest = Math.max(2, previousSpan?.end ?? 0);
   const searchStart = Math.max(earliest, start - MAX_TURN_IN_LEAD_SAMPLES);
   let first = start;

@@ -26,8 +26,8 @@ export function addScaled(base, vector, factor) {
   };
 }
 
-export function getNorm(vector) {
-  return Math.sqrt(dot(vector, vector));
+export function getNorm({ x, y, z }) {
+  return Math.sqrt(x * x + y * y + z * z);
 }
 
 export function normalize(vector) {
@@ -45,8 +45,12 @@ export function createAxes(up, forwardHint) {
 }
 
 /** Coordinates of a device-frame vector along `axes`. */
-export function projectOnAxes(vector, axes) {
-  return { x: dot(vector, axes.forward), y: dot(vector, axes.left), z: dot(vector, axes.up) };
+export function projectOnAxes({ x, y, z }, { forward, left, up }) {
+  return {
+    x: x * forward.x + y * forward.y + z * forward.z,
+    y: x * left.x + y * left.y + z * left.z,
+    z: x * up.x + y * up.y + z * up.z,
+  };
 }
 
 /** The unit quaternion, with `w` ≥ 0, that rotates device-frame vectors into the bike frame. */

@@ -159,15 +159,16 @@ function fitVector(moments, ridges) {
     y: matrix[row][first + 1],
     z: matrix[row][first + 2],
   });
+  const residuals = { x: readRow(first), y: readRow(first + 1), z: readRow(first + 2) };
   return {
     weight: moments[0],
     getCoefficient: readRow,
     /** Variance of a coefficient along the unit vector `axis`. */
     getVariance(regressor, axis) {
       const residualSum =
-        axis.x * dot(readRow(first), axis) +
-        axis.y * dot(readRow(first + 1), axis) +
-        axis.z * dot(readRow(first + 2), axis);
+        axis.x * dot(residuals.x, axis) +
+        axis.y * dot(residuals.y, axis) +
+        axis.z * dot(residuals.z, axis);
       const residualVariance = Math.max(0, residualSum) / freedom;
       return -matrix[regressor][regressor] * CORRELATION_FACTOR * residualVariance;
     },
