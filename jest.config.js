@@ -18,6 +18,8 @@ const sharedOptions = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which doubles the time on two.
+  maxWorkers: '100%',
   testTimeout: 60000,
   projects: [
     {
