@@ -15,5 +15,6 @@ test('Retry rebuilds a damaged analysis from the samples', async () => {
 
   await pressButton('Retry');
 
-  expect(await screen.findByText('1 · Right bend')).toBeOnTheScreen();
+  // The first bend is ridden at 30°, and a corner's max lean is accurate to 1.5°.
+  expect(await screen.findByText(/^(29|30|31)°$/)).toBeOnTheScreen();
 });
